@@ -1,0 +1,109 @@
+import {
+  getElapsedMs,
+  getPeriodEndsAtMs,
+  isLastPeriod,
+  isPeriodInProgress,
+  isRunning,
+} from './clock';
+import { isFinished } from './details';
+import { appendEvent, getPeriodEventId } from './events';
+
+// Each transition returns the same match when the command does not fit the state.
+
+function logPeriodEvent(match, type, nowMs) {
+  return appendEvent(match, { id: getPeriodEventId(type, match.currentPeriod), type }, nowMs);
+}
+
+function runClock(match, nowMs) {
+  return {
+    ...match,
+    state: 'running',
+    runningSince: nowMs,
+    stoppedAtMs: null,
+    isPausedByTimeChange: false,
+    activatedAtMs: nowMs,
+    startedAtMs: match.startedAtMs ?? nowMs,
+  };
+}
+
+function stopClock(match, state, nowMs) {
+  return {
+    ...match,
+    state,
+    periodElapsedMs: getElapsedMs(match, nowMs),
+    runningSince: null,
+    stoppedAtMs: nowMs,
+    isPausedByTimeChange: false,
+  };
+}
+
+function advancePeriod(match) {
+  return {
+    ...match,
+    currentPeriod: match.currentPeriod + 1,
+    periodElapsedMs: 0,
+    earlierPeriodsPlayedMs: [...match.earlierPeriodsPlayedMs, match.periodElapsedMs],
+  };
+}
+
+function closePeriod(match, nowMs) {
+  return logPeriodEvent(stopClock(match, 'break', nowMs), 'period_end', nowMs);
+}
+
+/** Starts the first or next period, or resumes a paused one. */
+export function startClock(match, { nowMs }) {
+  switch (match.state) {
+    case 'ready':
+      return logPeriodEvent(runClock(match, nowMs), 'period_start', nowMs);
+    case 'break':
+      return logPeriodEvent(runClock(advancePeriod(match), nowMs), 'period_start', nowMs);
+    case 'paused':
+      return runClock(match, nowMs);
+    default:
+      return match;
+  }
+}
+
+export function pauseClock(match, { nowMs }) {
+  return isRunning(match) ? stopClock(match, 'paused', nowMs) : match;
+}
+
+export function endMatch(match, { nowMs }) {
+  if (isFinished(match)) {
+    return match;
+  }
+  return {
+    ...(isPeriodInProgress(match) ? closePeriod(match, nowMs) : match),
+    state: 'finished',
+    finishedAt: nowMs,
+    stateBeforeFinish: isPeriodInProgress(match) ? 'paused' : match.state,
+    cornerEndsAtMs: null,
+  };
+}
+
+/** Ends `period` if it is the one in progress, so a late confirmation never ends the next one. */
+export function endPeriod(match, { period, nowMs }) {
+  if (!isPeriodInProgress(match) || period !== match.currentPeriod) {
+    return match;
+  }
+  return isLastPeriod(match) ? endMatch(match, { nowMs }) : closePeriod(match, nowMs);
+}
+
+/**
+ * Brings a running match up to `nowMs`; this precedes every command. A period that has run out
+ * ends at its true instant. If the device time is earlier than `runningSince`, the time played
+ * since then is unknown, so the match pauses at its last saved reading.
+ */
+export function synchronizeClock(match, nowMs) {
+  if (!isRunning(match)) {
+    return match;
+  }
+  if (nowMs < match.runningSince) {
+    return { ...stopClock(match, 'paused', nowMs), isPausedByTimeChange: true };
+  }
+  const periodEndsAtMs = getPeriodEndsAtMs(match);
+  if (nowMs < periodEndsAtMs) {
+    return match;
+  }
+  return endPeriod(match, { period: match.currentPeriod, nowMs: periodEndsAtMs });
+}
