@@ -41,7 +41,8 @@ const IMAGES = [
     file: 'splash.png',
     sizePx: 768,
     layers: ['surface-default', 'markings', 'ball', 'ring'],
-    scale: 1.3,
+    // At a width of 200 dp the ring stays inside Android's 192 dp splash screen mask.
+    scale: 1.25,
     clipPath: 'circle(37.5%)',
   },
 ];
