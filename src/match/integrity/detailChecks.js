@@ -1,6 +1,6 @@
 import { LIMITS, SHIRT_COLOURS, TEMPERATURE_UNITS, VARIANTS } from '../constants';
 import { isInRange } from '../numbers';
-import { isBoolean, isDuration, isId, isText } from './valueChecks';
+import { isBoolean, isDuration, isId, isInteger, isText } from './valueChecks';
 
 // A match id is part of a storage key and of notification ids.
 const MATCH_ID_PATTERN = /^[\w-]{1,64}$/;
