@@ -1,0 +1,77 @@
+import { createAction, createSelector } from '@reduxjs/toolkit';
+
+import { isRunning } from '../match/clock';
+import { createMatch, getMatchDateMs, isFinished } from '../match/details';
+import { getKnownTeams } from '../match/search';
+import { synchronizeClock } from '../match/transitions';
+import { RULES_BY_ACTION_TYPE } from './matchCommands';
+
+function stampWithTime(fields) {
+  return { payload: { ...fields, nowMs: Date.now() } };
+}
+
+export const matchCreated = createAction('matches/matchCreated', stampWithTime);
+export const matchDeleted = createAction('matches/matchDeleted');
+export const matchesImported = createAction('matches/matchesImported');
+export const clocksSynchronized = createAction('matches/clocksSynchronized', stampWithTime);
+
+/** Like `matches.map(updateMatch)`, but returns `matches` itself when no element changes. */
+function updateMatches(matches, updateMatch) {
+  const updatedMatches = matches.map(updateMatch);
+  return updatedMatches.some((match, index) => match !== matches[index]) ? updatedMatches : matches;
+}
+
+function addMatches(matches, newMatches) {
+  const existingIds = new Set(matches.map((match) => match.id));
+  const addedMatches = newMatches.filter((match) => !existingIds.has(match.id));
+  return addedMatches.length === 0 ? matches : [...addedMatches, ...matches];
+}
+
+/**
+ * The state is an array of matches. This is a plain reducer because the rules are already pure, and
+ * Immer would freeze every stored match on the first command after launch.
+ */
+export function matchesReducer(matches = [], { type, payload }) {
+  const applyRule = RULES_BY_ACTION_TYPE.get(type);
+  if (applyRule) {
+    return updateMatches(matches, (match) =>
+      match.id === payload.matchId
+        ? applyRule(synchronizeClock(match, payload.nowMs), payload)
+        : match,
+    );
+  }
+  switch (type) {
+    case clocksSynchronized.type:
+      return updateMatches(matches, (match) => synchronizeClock(match, payload.nowMs));
+    case matchCreated.type:
+      return addMatches(matches, [createMatch(payload)]);
+    case matchesImported.type:
+      return addMatches(matches, payload);
+    case matchDeleted.type:
+      return matches.filter((match) => match.id !== payload.matchId);
+    default:
+      return matches;
+  }
+}
+
+export function selectMatches(state) {
+  return state.matches;
+}
+
+export function selectMatchById(state, matchId) {
+  return state.matches.find((match) => match.id === matchId);
+}
+
+export const selectUnfinishedMatches = createSelector([selectMatches], (matches) =>
+  matches.filter((match) => !isFinished(match)),
+);
+
+export function selectHasRunningMatch(state) {
+  return selectUnfinishedMatches(state).some(isRunning);
+}
+
+export const selectMatchesNewestFirst = createSelector([selectMatches], (matches) =>
+  [...matches].sort((first, second) => getMatchDateMs(second) - getMatchDateMs(first)),
+);
+
+export const selectKnownTeams = createSelector([selectMatchesNewestFirst], getKnownTeams);
