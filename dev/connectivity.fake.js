@@ -1,0 +1,4 @@
+export function createFakeConnectivity() {
+  const fake = { isOffline: false, isOnline: async () => !fake.isOffline };
+  return fake;
+}
