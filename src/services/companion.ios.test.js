@@ -18,7 +18,7 @@ jest.mock(
 
 beforeEach(() => {
   jest.spyOn(Date, 'now').mockReturnValue(START_MS);
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'info').mockImplementation(() => {});
   resetNativeWatch();
   resetActivityKit();
 });
@@ -26,12 +26,12 @@ beforeEach(() => {
 test('starts the Live Activity when the watch fails', async () => {
   nativeWatch.getReachability.mockRejectedValue(new Error('failed'));
 
-  await createCompanion().publish(createMatchState());
+  await expect(createCompanion().publish(createMatchState())).rejects.toThrow('failed');
 
   expect(activityKit.activities).toHaveLength(1);
 });
 
-test('updates the watch when Live Activities are off', async () => {
+test('updates the watch and reports no failure when Live Activities are off', async () => {
   activityKit.isEnabled = false;
 
   await createCompanion().publish(createMatchState());

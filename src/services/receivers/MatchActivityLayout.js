@@ -23,10 +23,7 @@ export function MatchActivityLayout(props, environment) {
 
   const WHITE = '#FFFFFF';
   const MAX_COUNT_UP_MS = 12 * 60 * 60 * 1000;
-  const CARD_SYMBOLS = {
-    green: { name: 'triangle', color: '#1FA35C' },
-    yellow: { name: 'square', color: '#FFCC1F' },
-  };
+  const CARD_SYMBOLS = { green: 'triangle', yellow: 'square' };
   const PHASE_SYMBOLS = {
     ready: 'play.fill',
     running: 'stopwatch.fill',
@@ -117,10 +114,9 @@ export function MatchActivityLayout(props, environment) {
   }
 
   function renderCard(card, color) {
-    const symbol = CARD_SYMBOLS[card.colour];
     return (
       <HStack key={card.id} spacing={5} modifiers={[accessibilityElement('combine')]}>
-        {renderSymbol(symbol.name, 13, symbol.color, color)}
+        {renderSymbol(CARD_SYMBOLS[card.colour], 13, card.fill, color)}
         <Text modifiers={createTextModifiers(13, 'medium', color)}>{card.label}</Text>
         {renderTimer(card.timer, 14, color, 'leading')}
       </HStack>

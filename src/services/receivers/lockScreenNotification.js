@@ -15,7 +15,7 @@ export function createLockScreenNotification() {
     await nativeModule.show(JSON.stringify(buildStatus(state, Date.now())));
   }
 
-  return { name: 'lock-screen notification', show };
+  return { show };
 }
 
 function buildStatus(state, nowMs) {

@@ -1,5 +1,6 @@
 import { createLiveActivity } from 'expo-widgets';
 
+import { CARD_SHAPES } from '../../theme/cardShapes';
 import { buildClockViews } from './clockView';
 import { MatchActivityLayout } from './MatchActivityLayout';
 import { PHASE_COLORS } from './phaseColors';
@@ -29,14 +30,24 @@ export function createMatchActivity() {
     const staleDate = expiresAtMs === null ? undefined : new Date(expiresAtMs);
 
     if (activities.length === 0) {
-      factory.start(props, undefined, staleDate);
+      startActivity(factory, props, staleDate);
       return;
     }
     await activities[0].update(props, staleDate);
     await endActivities(activities.slice(1));
   }
 
-  return { name: 'Live Activity', show };
+  return { show };
+}
+
+// Starting throws when the user has turned Live Activities off or the app is in the background.
+// Neither is a failure to show during a match, and the next publish tries again.
+function startActivity(factory, props, staleDate) {
+  try {
+    factory.start(props, undefined, staleDate);
+  } catch (error) {
+    console.info('The Live Activity was not started.', error);
+  }
 }
 
 function endActivities(activities) {
@@ -48,5 +59,8 @@ function buildTeam(name, score, colour) {
 }
 
 function buildViewProps(view) {
-  return { ...view, cards: view.cards.slice(0, MAX_CARD_COUNT), colors: PHASE_COLORS[view.phase] };
+  const cards = view.cards
+    .slice(0, MAX_CARD_COUNT)
+    .map((card) => ({ ...card, fill: CARD_SHAPES[card.colour].fill }));
+  return { ...view, cards, colors: PHASE_COLORS[view.phase] };
 }

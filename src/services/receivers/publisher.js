@@ -2,13 +2,12 @@ import { AppState } from 'react-native';
 
 /**
  * @typedef {object} Receiver
- * @property {string} name
  * @property {(state: import('../interfaces').CompanionState) => Promise<void>} show
  */
 
 /**
- * Returns a `publish(state)` function that never rejects. Each receiver has its own serial queue,
- * so one that fails or hangs does not affect another.
+ * Returns a `publish(state)` function that rejects if any receiver fails. Each receiver has its own
+ * serial queue, so one that fails or hangs does not affect another.
  *
  * @param {Receiver[]} receivers
  */
@@ -25,7 +24,7 @@ export function createPublisher(receivers) {
   // the system settings.
   AppState.addEventListener('change', (appState) => {
     if (appState === 'active' && latestState !== null) {
-      publish(latestState);
+      publish(latestState).catch((error) => console.warn('Republishing the state failed.', error));
     }
   });
 
@@ -35,9 +34,9 @@ export function createPublisher(receivers) {
 function createQueue(receiver) {
   let tail = Promise.resolve();
   return function enqueue(state) {
-    tail = tail
-      .then(() => receiver.show(state))
-      .catch((error) => console.warn(`Publishing to the ${receiver.name} failed.`, error));
-    return tail;
+    const result = tail.then(() => receiver.show(state));
+    // The caller gets the failure through `result`; the queue goes on.
+    tail = result.catch(() => {});
+    return result;
   };
 }

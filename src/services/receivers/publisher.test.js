@@ -2,13 +2,11 @@ import { changeAppState, flushPromises } from '../../../tests/native/helpers/app
 import { createPublisher } from './publisher';
 
 function createReceiver() {
-  return { name: 'receiver', show: jest.fn().mockResolvedValue() };
+  return { show: jest.fn().mockResolvedValue() };
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-
 test('reaches the other receivers while one hangs', async () => {
-  const hungReceiver = { name: 'hung', show: () => new Promise(() => {}) };
+  const hungReceiver = { show: () => new Promise(() => {}) };
   const receiver = createReceiver();
   const publish = createPublisher([hungReceiver, receiver]);
 
@@ -36,7 +34,7 @@ test('goes on publishing to a receiver that has failed', async () => {
   receiver.show.mockRejectedValueOnce(new Error('failed'));
   const publish = createPublisher([receiver]);
 
-  await publish('first');
+  await expect(publish('first')).rejects.toThrow('failed');
   await publish('second');
 
   expect(receiver.show).toHaveBeenLastCalledWith('second');

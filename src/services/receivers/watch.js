@@ -52,7 +52,7 @@ export function createWatch() {
   watchEvents.addListener('reachability', resendState);
   watchEvents.addListener('installed', resendState);
 
-  return { name: 'watch', show, onCommand };
+  return { show, onCommand };
 }
 
 // The system stores the application context for the watch and delivers it at a time of its choice.
