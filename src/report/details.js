@@ -18,11 +18,11 @@ function renderDetail(labelKey, value, widthClass = 'narrow') {
 
 export function renderDetails(match) {
   const details = [
-    renderDetail('report.date', formatDate(getMatchDateMs(match))),
+    renderDetail('report.date', formatDate(getMatchDateMs(match)), 'medium'),
     renderDetail('report.startTime', hasStarted(match) ? formatTime(match.startedAtMs) : null),
     renderDetail('report.variant', i18n.t(`variants.${match.variant}`)),
     renderDetail('form.playingTime', describeFormat(match)),
-    renderDetail('form.rules', describeRuleset(match)),
+    renderDetail('form.rules', describeRuleset(match), 'medium'),
     renderDetail('form.temperature', match.temperature === null ? null : formatTemperature(match)),
     renderDetail('form.location', match.location, 'wide'),
   ];

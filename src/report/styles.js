@@ -41,6 +41,7 @@ export const STYLES = html`<style>
     font-weight: 600;
   }
   footer {
+    break-before: avoid;
     margin-top: 16pt;
     color: ${colors.secondaryText};
     font-size: 8pt;
@@ -162,10 +163,14 @@ export const STYLES = html`<style>
     font-weight: 600;
   }
   .narrow {
-    width: 25%;
+    width: 21%;
+  }
+  .medium {
+    width: 36%;
   }
   .wide {
-    width: 50%;
+    flex-grow: 1;
+    width: 42%;
   }
 
   .panel {

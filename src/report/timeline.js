@@ -31,7 +31,7 @@ function renderEntry(match, entry) {
     ? renderCardShape(card.colour)
     : html`<span class="running-score numerals">${formatScore(score)}</span>`;
   const content = html`<div class="marker">${marker}</div>
-    <div><strong>${title}</strong> <span class="secondary">${detail}</span></div>`;
+    <div><strong>${title}</strong> <span class="secondary">${detail && `· ${detail}`}</span></div>`;
   return renderSides({ centre: minute, [event.team]: content });
 }
 
