@@ -22,7 +22,7 @@ export function getDefaultCardSeconds(match, colour) {
  */
 export function addCard(match, command) {
   const { cardId, eventId, team, colour, playerNumber, durationSeconds, nowMs } = command;
-  if (findEvent(match, eventId)) {
+  if (findEvent(match, eventId) || match.cards.some((card) => card.id === cardId)) {
     return match;
   }
   const card = {
@@ -98,6 +98,9 @@ export function canPlayerReturn(match, card, nowMs) {
 /** Restarts the cards that began after the clock's current reading, once it was wound back. */
 export function clampCardStarts(match, nowMs) {
   const playedMs = getTotalPlayedMs(match, nowMs);
+  if (match.cards.every((card) => card.startPlayedMs <= playedMs)) {
+    return match;
+  }
   const cards = match.cards.map((card) =>
     card.startPlayedMs > playedMs ? { ...card, startPlayedMs: playedMs } : card,
   );

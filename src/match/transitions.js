@@ -1,3 +1,4 @@
+import { clampCardStarts } from './cards';
 import {
   getElapsedMs,
   getPeriodEndsAtMs,
@@ -16,7 +17,8 @@ function logPeriodEvent(match, type, nowMs) {
 
 function runClock(match, nowMs) {
   return {
-    ...match,
+    // A pause by a time change can leave the clock before a card's start.
+    ...clampCardStarts(match, nowMs),
     state: 'running',
     runningSince: nowMs,
     stoppedAtMs: null,
@@ -92,7 +94,8 @@ export function endPeriod(match, { period, nowMs }) {
 /**
  * Brings a running match up to `nowMs`; this precedes every command. A period that has run out
  * ends at its true instant. If the device time is earlier than `runningSince`, the time played
- * since then is unknown, so the match pauses at its last saved reading.
+ * since then is unknown, so the match pauses at its last saved reading. A smaller step back of the
+ * device time winds the clock back, and the cards with it.
  */
 export function synchronizeClock(match, nowMs) {
   if (!isRunning(match)) {
@@ -103,7 +106,7 @@ export function synchronizeClock(match, nowMs) {
   }
   const periodEndsAtMs = getPeriodEndsAtMs(match);
   if (nowMs < periodEndsAtMs) {
-    return match;
+    return clampCardStarts(match, nowMs);
   }
   return endPeriod(match, { period: match.currentPeriod, nowMs: periodEndsAtMs });
 }
