@@ -8,6 +8,8 @@ const SLOW_WRITE_MS = 5000;
 export function createWriteQueue(storage, onFailureChange) {
   // A null text removes the row.
   const pendingTexts = new Map();
+  // The pending keys whose current text has been rejected.
+  const rejectedKeys = new Set();
   let activeFlush = null;
   let hasFailed = false;
   let retryTimeoutId;
@@ -20,6 +22,10 @@ export function createWriteQueue(storage, onFailureChange) {
     }
   }
 
+  function getUnchangedKeys(entries) {
+    return entries.filter(([key, text]) => pendingTexts.get(key) === text).map(([key]) => key);
+  }
+
   async function writeBatch(entries, write) {
     if (entries.length === 0) {
       return true;
@@ -29,26 +35,34 @@ export function createWriteQueue(storage, onFailureChange) {
     try {
       await write();
     } catch {
+      getUnchangedKeys(entries).forEach((key) => rejectedKeys.add(key));
       return false;
     } finally {
       clearTimeout(stallTimeoutId);
     }
-    for (const [key, text] of entries) {
-      if (pendingTexts.get(key) === text) {
-        pendingTexts.delete(key);
-      }
+    for (const key of getUnchangedKeys(entries)) {
+      pendingTexts.delete(key);
+      rejectedKeys.delete(key);
     }
     return true;
+  }
+
+  function writeUpdates(updates) {
+    return writeBatch(updates, () => storage.multiSet(updates));
   }
 
   async function writePendingRows() {
     const removals = [...pendingTexts].filter(([, text]) => text === null);
     const updates = [...pendingTexts].filter(([, text]) => text !== null);
+    const newUpdates = updates.filter(([key]) => !rejectedKeys.has(key));
+    const retriedUpdates = updates.filter(([key]) => rejectedKeys.has(key));
     // Removals go first because they free space on a full disk.
     const removedKeys = removals.map(([key]) => key);
     const areRemoved = await writeBatch(removals, () => storage.multiRemove(removedKeys));
-    const areUpdated = await writeBatch(updates, () => storage.multiSet(updates));
-    return areRemoved && areUpdated;
+    // A batch fails as a whole, so an import that does not fit must not share one with a goal.
+    const areUpdated = await writeUpdates(newUpdates);
+    const areRetried = await writeUpdates(retriedUpdates);
+    return areRemoved && areUpdated && areRetried;
   }
 
   async function drainQueue() {
@@ -73,6 +87,7 @@ export function createWriteQueue(storage, onFailureChange) {
 
   function enqueueRow(key, text) {
     pendingTexts.set(key, text);
+    rejectedKeys.delete(key);
   }
 
   function stop() {
