@@ -23,11 +23,15 @@ function selectNewMatches(state, backupMatches) {
 
   // A corrupt row is never overwritten, so its backup is restored under a derived id.
   const getRestoredId = (id) => `${id.slice(0, 55)}-restored`;
-  return backupMatches
-    .map((match) =>
-      causesById.get(match.id) === 'corrupt' ? { ...match, id: getRestoredId(match.id) } : match,
-    )
-    .filter((match) => !existingIds.has(match.id) && !causesById.has(match.id));
+  // The file can also hold an earlier restored copy under that id.
+  const newMatchesById = new Map();
+  for (const match of backupMatches) {
+    const id = causesById.get(match.id) === 'corrupt' ? getRestoredId(match.id) : match.id;
+    if (!existingIds.has(id) && !causesById.has(id) && !newMatchesById.has(id)) {
+      newMatchesById.set(id, { ...match, id });
+    }
+  }
+  return [...newMatchesById.values()];
 }
 
 /**
