@@ -48,6 +48,10 @@ export function isShootOutInProgress(match) {
   return shootOut !== null && getShootOutWinner(shootOut) === null;
 }
 
+export function isAttemptTimerSet({ shootOut }) {
+  return shootOut !== null && shootOut.attemptEndsAtMs !== null;
+}
+
 /** Returns the time left in the attempt, which is its full length until the timer starts. */
 export function getAttemptRemainingMs({ attemptEndsAtMs, attemptSeconds }, nowMs) {
   const attemptMs = attemptSeconds * SECOND_MS;

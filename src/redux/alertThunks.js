@@ -44,7 +44,7 @@ export function refreshAlertPermission({ shouldRequest = false } = {}) {
         alertPermissionReceived(isRequested ? await alerts.requestPermission() : permission),
       );
     } catch {
-      dispatch(reportServiceHealth('alerts', true));
+      // The last known permission stands. Only the alert queue reports the service's health.
     }
   };
 }

@@ -3,6 +3,7 @@ import { createAction, createSelector } from '@reduxjs/toolkit';
 import { isRunning } from '../match/clock';
 import { createMatch, getMatchDateMs, isFinished } from '../match/details';
 import { getKnownTeams } from '../match/search';
+import { isAttemptTimerSet } from '../match/shootOut';
 import { synchronizeClock } from '../match/transitions';
 import { RULES_BY_ACTION_TYPE } from './matchCommands';
 
@@ -65,6 +66,11 @@ export function selectMatchById(state, matchId) {
 export const selectUnfinishedMatches = createSelector([selectMatches], (matches) =>
   matches.filter((match) => !isFinished(match)),
 );
+
+/** Returns the matches that can have alerts: a finished one still can during its shoot-out. */
+export function selectAlertingMatches(state) {
+  return selectMatches(state).filter((match) => !isFinished(match) || isAttemptTimerSet(match));
+}
 
 export function selectHasRunningMatch(state) {
   return selectUnfinishedMatches(state).some(isRunning);

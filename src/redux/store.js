@@ -38,21 +38,21 @@ function createPersistedReducer(storageEngine) {
   return persistReducer(persistConfig, rootReducer);
 }
 
-/** Starts everything that needs the stored state, and returns the functions that stop it. */
+/** Starts everything that needs the stored state. Returns `{ flushAlerts, stopFunctions }`. */
 function startListeners(context) {
   // In this order, because later listeners use the language and the subscriber status.
   startLanguageUpdates(context);
-  const stopFunctions = [
-    startSubscriptionUpdates(context),
-    startForegroundAlerts(context),
-    startBackgroundAlerts(context),
-  ];
+  const stopFunctions = [startSubscriptionUpdates(context), startForegroundAlerts(context)];
+  const backgroundAlerts = startBackgroundAlerts(context);
   startCompanionPublishing(context);
 
   const refreshPermission = () => context.store.dispatch(refreshAlertPermission());
   context.startListening({ actionCreator: appForegrounded, effect: refreshPermission });
   refreshPermission();
-  return stopFunctions;
+  return {
+    flushAlerts: backgroundAlerts.flush,
+    stopFunctions: [...stopFunctions, backgroundAlerts.stop],
+  };
 }
 
 /**
@@ -80,10 +80,12 @@ export function createAppStore(services) {
   const stopFunctions = [clearListeners, storageEngine.stop];
   let isStopped = false;
   let persistor;
+  let listeners;
   const storeLoaded = new Promise((resolve) => {
     persistor = persistStore(store, null, () => {
       if (!isStopped) {
-        stopFunctions.push(...startListeners({ store, services, startListening }));
+        listeners = startListeners({ store, services, startListening });
+        stopFunctions.push(...listeners.stopFunctions);
         resolve();
       }
     });
@@ -94,6 +96,10 @@ export function createAppStore(services) {
     return storageEngine.flushWrites();
   }
 
+  function flushEffects() {
+    return Promise.all([flushStorage(), listeners.flushAlerts()]);
+  }
+
   function stop() {
     isStopped = true;
     stopFunctions.forEach((stopFunction) => stopFunction());
@@ -101,7 +107,7 @@ export function createAppStore(services) {
 
   startListening({ actionCreator: readRetried, effect: storageEngine.attemptRead });
   startListening({ actionCreator: appBackgrounded, effect: flushStorage });
-  stopFunctions.push(startCompanionCommands({ store, services, storeLoaded, flushStorage }));
+  stopFunctions.push(startCompanionCommands({ store, services, storeLoaded, flushEffects }));
 
   return { store, storeLoaded, flushStorage, stop };
 }

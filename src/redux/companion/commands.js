@@ -48,9 +48,10 @@ function applyCommand({ id, matchId, type, team }) {
 
 /**
  * Handles watch commands. A command can wake the app, so it waits for the `storeLoaded` promise,
- * and its result is stored before the reply lets the system suspend the app again.
+ * and `flushEffects` stores its result and schedules its alerts before the reply lets the system
+ * suspend the app again.
  */
-export function startCompanionCommands({ store, services, storeLoaded, flushStorage }) {
+export function startCompanionCommands({ store, services, storeLoaded, flushEffects }) {
   const resultsByCommandId = new Map();
 
   async function executeCommand(command) {
@@ -60,8 +61,8 @@ export function startCompanionCommands({ store, services, storeLoaded, flushStor
       return createRefusal('storage_unavailable');
     }
     const result = store.dispatch(applyCommand(command));
-    // The write queue reports and retries a slow write; the command has been applied either way.
-    return withTimeout(flushStorage(), FLUSH_TIMEOUT_MS).then(
+    // The queues report and retry a slow call; the command has been applied either way.
+    return withTimeout(flushEffects(), FLUSH_TIMEOUT_MS).then(
       () => result,
       () => result,
     );

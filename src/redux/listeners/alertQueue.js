@@ -14,7 +14,7 @@ export function createAlertQueue({ alerts, getRequests, onFailureChange }) {
   const failedMatchIds = new Set();
   // What the service holds, by match id: absent means nothing, and null means unknown.
   const scheduledRequests = new Map();
-  let isDraining = false;
+  let activeDrain = null;
   let isStopped = false;
   let retryTimeoutId;
 
@@ -45,7 +45,6 @@ export function createAlertQueue({ alerts, getRequests, onFailureChange }) {
   }
 
   async function drainQueue() {
-    isDraining = true;
     // A Set iterator also visits the ids that are added during the loop.
     for (const matchId of queuedMatchIds) {
       queuedMatchIds.delete(matchId);
@@ -57,7 +56,7 @@ export function createAlertQueue({ alerts, getRequests, onFailureChange }) {
         failedMatchIds.add(matchId);
       }
     }
-    isDraining = false;
+    activeDrain = null;
 
     clearTimeout(retryTimeoutId);
     if (failedMatchIds.size > 0 && !isStopped) {
@@ -72,9 +71,7 @@ export function createAlertQueue({ alerts, getRequests, onFailureChange }) {
       return;
     }
     matchIds.forEach((matchId) => queuedMatchIds.add(matchId));
-    if (!isDraining) {
-      drainQueue();
-    }
+    activeDrain ??= drainQueue();
   }
 
   /** Replaces the alerts of these matches whatever was last scheduled. */
@@ -83,11 +80,16 @@ export function createAlertQueue({ alerts, getRequests, onFailureChange }) {
     enqueueMatches(matchIds);
   }
 
+  /** Resolves when every queued match has had its turn. */
+  async function flush() {
+    await activeDrain;
+  }
+
   function stop() {
     isStopped = true;
     queuedMatchIds.clear();
     clearTimeout(retryTimeoutId);
   }
 
-  return { enqueueMatches, forceReplacement, stop };
+  return { enqueueMatches, forceReplacement, flush, stop };
 }

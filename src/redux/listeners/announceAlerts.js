@@ -17,10 +17,23 @@ function isStillRelevant(match, alert) {
   if (match === undefined) {
     return false;
   }
+  if (alert.alertType === 'period_end') {
+    // The watch can start the next period before the app has noticed the end of this one.
+    return alert.period === match.currentPeriod;
+  }
   if (alert.alertType !== 'card_expiry') {
     return true;
   }
   return !isFinished(match) && match.cards.some((card) => card.id === alert.cardId);
+}
+
+/** Returns the instant after which a due alert had no notification to signal it. */
+function selectAudibleAfterMs(state, nowMs) {
+  const foregroundSinceMs = selectForegroundSinceMs(state);
+  // foregroundSinceMs lies in the future once the device time has been set back.
+  return foregroundSinceMs === null
+    ? Infinity
+    : Math.min(foregroundSinceMs, nowMs) - DELIVERY_DELAY_MS;
 }
 
 function getMostUrgentType(alerts) {
@@ -34,7 +47,7 @@ function getMostUrgentType(alerts) {
  */
 export function announceAlerts(dueAlerts) {
   return (dispatch, getState) => {
-    const foregroundSinceMs = selectForegroundSinceMs(getState()) ?? Infinity;
+    const audibleAfterMs = selectAudibleAfterMs(getState(), Date.now());
     const audibleAlerts = [];
 
     for (const alert of dueAlerts) {
@@ -43,7 +56,7 @@ export function announceAlerts(dueAlerts) {
       if (!isStillRelevant(match, alert)) {
         continue;
       }
-      const isAudible = fireAtMs > foregroundSinceMs - DELIVERY_DELAY_MS;
+      const isAudible = fireAtMs > audibleAfterMs;
       if (isAudible) {
         audibleAlerts.push(alert);
       }

@@ -1,7 +1,7 @@
 import { describeAlert } from '../../i18n/alertText';
 import { getPendingAlerts } from '../../match/alerts';
 import { diffMatches } from '../diffMatches';
-import { selectMatchById, selectMatches, selectUnfinishedMatches } from '../matchesSlice';
+import { selectAlertingMatches, selectMatchById, selectMatches } from '../matchesSlice';
 import { appForegrounded, reportServiceHealth, selectAlertPermission } from '../sessionSlice';
 import { selectSettings } from '../settingsSlice';
 import { createAlertQueue } from './alertQueue';
@@ -20,7 +20,10 @@ function getScheduleRequests(state, matchId) {
   });
 }
 
-/** Keeps the local notifications equal to the alerts that the state implies. */
+/**
+ * Keeps the local notifications equal to the alerts that the state implies. Returns
+ * `{ flush, stop }`; `flush` resolves once the service has answered for the current state.
+ */
 export function startBackgroundAlerts({ store, services, startListening }) {
   const queue = createAlertQueue({
     alerts: services.alerts,
@@ -28,8 +31,8 @@ export function startBackgroundAlerts({ store, services, startListening }) {
     onFailureChange: (isFailing) => store.dispatch(reportServiceHealth('alerts', isFailing)),
   });
 
-  function replaceUnfinishedMatchAlerts() {
-    queue.forceReplacement(selectUnfinishedMatches(store.getState()).map((match) => match.id));
+  function replaceAllAlerts() {
+    queue.forceReplacement(selectAlertingMatches(store.getState()).map((match) => match.id));
   }
 
   startListening({
@@ -49,9 +52,9 @@ export function startBackgroundAlerts({ store, services, startListening }) {
       appForegrounded.match(action) ||
       selectSettings(state) !== selectSettings(previousState) ||
       selectAlertPermission(state) !== selectAlertPermission(previousState),
-    effect: replaceUnfinishedMatchAlerts,
+    effect: replaceAllAlerts,
   });
 
-  replaceUnfinishedMatchAlerts();
-  return queue.stop;
+  replaceAllAlerts();
+  return { flush: queue.flush, stop: queue.stop };
 }

@@ -3,16 +3,21 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { createCardAlert, getImpliedAlerts } from '../../match/alerts';
 import { getActiveCards, getCardState } from '../../match/cards';
 import { getPeriodEndsAtMs, isRunning } from '../../match/clock';
-import { isFinished } from '../../match/details';
 import { synchronizeClock } from '../../match/transitions';
 import { clockAdjusted, eventEdited } from '../matchCommands';
 import {
   clocksSynchronized,
+  selectAlertingMatches,
   selectMatchById,
   selectMatches,
   selectUnfinishedMatches,
 } from '../matchesSlice';
-import { appBackgrounded, appForegrounded, selectIsForeground } from '../sessionSlice';
+import {
+  appBackgrounded,
+  appForegrounded,
+  selectForegroundSinceMs,
+  selectIsForeground,
+} from '../sessionSlice';
 import { selectSettings } from '../settingsSlice';
 import { announceAlerts } from './announceAlerts';
 
@@ -20,9 +25,9 @@ import { announceAlerts } from './announceAlerts';
 const MAX_DELAY_MS = 5000;
 
 function selectImpliedAlerts(state) {
-  return selectMatches(state)
-    .filter((match) => !isFinished(match) || match.shootOut !== null)
-    .flatMap((match) => getImpliedAlerts(match, selectSettings(state)));
+  return selectAlertingMatches(state).flatMap((match) =>
+    getImpliedAlerts(match, selectSettings(state)),
+  );
 }
 
 /** Returns an alert for each card that a clock adjustment or a shorter duration has expired. */
@@ -38,9 +43,11 @@ function getSkippedCardAlerts(previousMatch, match, nowMs) {
  * It runs only in the foreground, and dispatches only when something is due.
  */
 export function startForegroundAlerts({ store, startListening }) {
-  // A period that ran out while the app was closed still gets its banner.
+  // A period that ran out while the app was closed still gets its banner. An alert that came due
+  // while storage was loading had its notification suppressed, so it is still to be announced.
+  const launchedAtMs = selectForegroundSinceMs(store.getState()) ?? Date.now();
   let upcomingAlerts = selectImpliedAlerts(store.getState()).filter(
-    (alert) => alert.alertType === 'period_end' || alert.fireAtMs > Date.now(),
+    (alert) => alert.alertType === 'period_end' || alert.fireAtMs > launchedAtMs,
   );
   let timeoutId;
 
