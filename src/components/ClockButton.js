@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useMatchCommand } from '../hooks/useMatchCommand';
+import { getPeriodText } from '../i18n/periodText';
+import { isRunning } from '../match/clock';
+import { clockPaused, clockStarted } from '../redux/matchCommands';
+import { playTapHaptic } from './haptics';
+import { PillButton } from './PillButton';
+
+function getLabel(t, match, namesPeriod) {
+  if (match.state === 'running') {
+    return t('live.pause');
+  }
+  if (match.state === 'paused') {
+    return t('live.resume');
+  }
+  const nextPeriod = match.currentPeriod + (match.state === 'break' ? 1 : 0);
+  return namesPeriod ? getPeriodText(match, nextPeriod, 'start') : t('live.start');
+}
+
+/** Start, Pause or Resume. `namesPeriod` gives "Start 3rd quarter" in place of "Start". */
+export function ClockButton({ match, namesPeriod = false, ...buttonProps }) {
+  const { t } = useTranslation();
+  const dispatchCommand = useMatchCommand(match.id);
+  const toggleClock = useDoubleTapGuard(() => {
+    dispatchCommand(isRunning(match) ? clockPaused : clockStarted);
+    playTapHaptic();
+  });
+
+  return (
+    <PillButton
+      label={getLabel(t, match, namesPeriod)}
+      icon={isRunning(match) ? 'pause' : 'play'}
+      isDense
+      onPress={toggleClock}
+      {...buttonProps}
+    />
+  );
+}

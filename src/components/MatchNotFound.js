@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppBar } from './AppBar';
+import { IconDisc } from './IconDisc';
+import { MessageView } from './MessageView';
+import { Screen } from './Screen';
+
+/** Shown when an old notification opens a match that has since been deleted. */
+export function MatchNotFound() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<AppBar title="Pushback" />}>
+      <MessageView
+        picture={<IconDisc icon="hockey-sticks" />}
+        title={t('match.missingTitle')}
+        body={t('match.missingBody')}
+      />
+    </Screen>
+  );
+}

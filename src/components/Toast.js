@@ -1,0 +1,77 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { GUTTER, MAX_CONTENT_WIDTH, RADII } from '../theme/metrics';
+
+// Clears the main button at the bottom of every screen, and Live match's row of actions.
+const BOTTOM_CLEARANCE = 148;
+
+function displayToast(type, text) {
+  Toast.show({ type, text1: text });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function showToast(text) {
+  displayToast('info', text);
+}
+
+export function showErrorToast(text) {
+  displayToast('error', text);
+}
+
+function ToastMessage({ icon, text, isVisible }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
+    >
+      <Icon source={icon} size={22} color={colors.onInverseSurface} />
+      <Text variant="titleSmall" style={[styles.text, { color: colors.onInverseSurface }]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const TOAST_LAYOUTS = {
+  info: ({ text1, isVisible }) => (
+    <ToastMessage icon="check-circle-outline" text={text1} isVisible={isVisible} />
+  ),
+  error: ({ text1, isVisible }) => (
+    <ToastMessage icon="alert-circle-outline" text={text1} isVisible={isVisible} />
+  ),
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  // A toast lies over the pitch, where it must not swallow the swipe of the next goal.
+  return (
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_LAYOUTS}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { ...StyleSheet.absoluteFill, pointerEvents: 'none', overflow: 'hidden' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginHorizontal: 2 * GUTTER,
+    paddingHorizontal: 16,
+    paddingVertical: 13,
+    borderRadius: RADII.surface,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+});
