@@ -13,6 +13,7 @@
  * @property {FilePicker} filePicker
  * @property {Sharing} sharing
  * @property {Storage} storage
+ * @property {SystemUi} systemUi
  */
 
 /**
@@ -58,7 +59,8 @@
  * @typedef {'default' | 'green' | 'indoor' | 'night'} IconName
  *
  * @typedef {object} AppIcon
- * @property {(iconName: IconName) => Promise<void>} setIcon Rejects when the device refuses.
+ * @property {(iconName: IconName) => Promise<void>} setIcon Rejects when the device refuses, with
+ *   the code 'restart_needed' if it would accept after a restart.
  */
 
 /**
@@ -172,4 +174,12 @@
  * @property {(keys: string[]) => Promise<[string, string | null][]>} multiGet
  * @property {(entries: [string, string][]) => Promise<void>} multiSet
  * @property {(keys: string[]) => Promise<void>} multiRemove
+ */
+
+/**
+ * What the system draws around the app: the keyboard, system sheets and the root view.
+ *
+ * @typedef {object} SystemUi
+ * @property {(appearance: 'system' | 'light' | 'dark') => void} setAppearance
+ * @property {(color: string) => Promise<void>} setBackgroundColor
  */
