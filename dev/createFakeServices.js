@@ -8,6 +8,7 @@ import { createFakeConnectivity } from './connectivity.fake';
 import { createFakeFilePicker } from './filePicker.fake';
 import { createFakeSharing } from './sharing.fake';
 import { createFakeStorage, createMemoryStorage } from './storage.fake';
+import { createFakeSystemUi } from './systemUi.fake';
 
 /** Returns a fake of every service. `storage` holds the app's rows and the fake store's purchase. */
 export function createFakeServices(storage = createMemoryStorage()) {
@@ -22,5 +23,6 @@ export function createFakeServices(storage = createMemoryStorage()) {
     filePicker: createFakeFilePicker(),
     sharing: createFakeSharing(),
     storage: createFakeStorage(storage),
+    systemUi: createFakeSystemUi(),
   };
 }
