@@ -21,7 +21,7 @@ test.each([
   ['card_expiry', 'Green card over: #7 Riverside may return', [[10, addDefaultCard]]],
   [
     'card_expiry',
-    'Green card over: Staff Riverside may return',
+    'Green card over: Riverside staff may return',
     [[10, addDefaultCard, { playerNumber: null }]],
   ],
   [

@@ -15,7 +15,10 @@ export function describeCardRecipient(card) {
 
 /** Returns the recipient and team of a card, such as "#7 Northgate". */
 export function describeCardHolder(match, card) {
-  return `${describeCardRecipient(card)} ${getTeamName(match, card.team)}`;
+  const team = getTeamName(match, card.team);
+  return card.playerNumber === null
+    ? i18n.t('events.staffOfTeam', { team })
+    : `${describePlayer(card.playerNumber)} ${team}`;
 }
 
 /** Returns what a log entry is, such as "Goal" or "End of 2nd quarter". */

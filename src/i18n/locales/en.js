@@ -229,6 +229,7 @@ export const en = {
     playingTime: '{{adjustment}} of play',
     player: '#{{playerNumber}}',
     staff: 'Staff',
+    staffOfTeam: '{{team}} staff',
     minute: 'minute {{minute}}',
     minuteField: 'Minute',
     playerNumberField: 'Player number',
@@ -364,7 +365,7 @@ export const en = {
     features: {
       cards: {
         title: 'Cards that time themselves',
-        body: 'They pause with the clock and call the return.',
+        body: 'They pause with the clock and alert you.',
       },
       report: {
         title: 'PDF match reports',

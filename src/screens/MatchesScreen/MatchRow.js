@@ -37,6 +37,7 @@ export function MatchRow({ match, onDelete }) {
 
   return (
     <TouchableRipple
+      testID={`row-${match.id}`}
       role="button"
       aria-label={joinParts([describeResult(match), getStateLabel(match), caption])}
       accessibilityActions={[{ name: 'delete', label: t('match.deleteAction') }]}
