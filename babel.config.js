@@ -1,4 +1,8 @@
 module.exports = function configureBabel(api) {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  return {
+    presets: ['babel-preset-expo'],
+    // Leaves the unused Paper components out of the release bundle.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
 };

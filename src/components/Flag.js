@@ -1,31 +1,30 @@
-import AR from 'country-flag-icons/string/3x2/AR';
-import AU from 'country-flag-icons/string/3x2/AU';
-import BE from 'country-flag-icons/string/3x2/BE';
-import DE from 'country-flag-icons/string/3x2/DE';
-import ES from 'country-flag-icons/string/3x2/ES';
-import FR from 'country-flag-icons/string/3x2/FR';
-import ENG from 'country-flag-icons/string/3x2/GB-ENG';
-import IN from 'country-flag-icons/string/3x2/IN';
-import NL from 'country-flag-icons/string/3x2/NL';
-import NZ from 'country-flag-icons/string/3x2/NZ';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
-import { SvgXml } from 'react-native-svg';
+import AR from 'svg-country-flags/png100px/ar.png';
+import AU from 'svg-country-flags/png100px/au.png';
+import BE from 'svg-country-flags/png100px/be.png';
+import DE from 'svg-country-flags/png100px/de.png';
+import ES from 'svg-country-flags/png100px/es.png';
+import FR from 'svg-country-flags/png100px/fr.png';
+import ENG from 'svg-country-flags/png100px/gb-eng.png';
+import IN from 'svg-country-flags/png100px/in.png';
+import NL from 'svg-country-flags/png100px/nl.png';
+import NZ from 'svg-country-flags/png100px/nz.png';
 
-// Drawn flags, because many Android versions have no emoji for England.
-const FLAG_SVGS = { AR, AU, BE, DE, ES, FR, 'GB-ENG': ENG, IN, NL, NZ };
+// Images, because many Android versions have no emoji for England.
+const FLAG_IMAGES = { AR, AU, BE, DE, ES, FR, 'GB-ENG': ENG, IN, NL, NZ };
 
 /** A country's flag, or `fallbackIcon` in the same frame for a `country` without one. */
 export function Flag({ country, fallbackIcon = 'earth' }) {
   const { colors } = useTheme();
-  const svg = FLAG_SVGS[country];
+  const image = FLAG_IMAGES[country];
   return (
     <View
       aria-hidden
       style={[styles.frame, { borderColor: colors.divider, backgroundColor: colors.tonal }]}
     >
-      {svg ? (
-        <SvgXml xml={svg} width={30} height={20} />
+      {image ? (
+        <Image source={image} resizeMode="stretch" style={styles.image} />
       ) : (
         <Icon source={fallbackIcon} size={16} color={colors.onTonal} />
       )}
@@ -34,6 +33,7 @@ export function Flag({ country, fallbackIcon = 'earth' }) {
 }
 
 const styles = StyleSheet.create({
+  image: { width: 30, height: 20 },
   frame: {
     width: 32,
     height: 22,

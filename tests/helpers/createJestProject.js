@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'react-redux',
   'standard-navigation',
+  'svg-country-flags',
 ];
 
 /** Returns the Jest project configuration for `platform`: 'ios' or 'android'. */

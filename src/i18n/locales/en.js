@@ -484,6 +484,6 @@ export const en = {
       'Pushback is independent of the FIH and the national federations. Your competition’s regulations always come first.',
     creditsTitle: 'Credits',
     creditsBody:
-      'Barlow typeface by Jeremy Tribby (SIL Open Font License). Material Design Icons by Pictogrammers (Apache 2.0). Flags from country-flag-icons (MIT).',
+      'Barlow typeface by Jeremy Tribby (SIL Open Font License). Material Design Icons by Pictogrammers (Apache 2.0). Flags from Wikipedia (public domain).',
   },
 };
