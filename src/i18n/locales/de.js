@@ -217,7 +217,7 @@ export const de = {
       'Es wurde nichts geändert oder gelöscht. Versuche es erneut oder starte dein Handy neu.',
   },
   crash: {
-    title: 'Etwas ist schiefgelaufen',
+    title: 'Etwas ging schief',
     body: 'Deine Spiele sind sicher, und eine laufende Uhr läuft weiter.',
     reopenMatch: 'Zurück zum Spiel',
     openMatches: 'Zu den Spielen',
@@ -488,6 +488,6 @@ export const de = {
       'Pushback ist unabhängig von der FIH und den nationalen Verbänden. Die Spielordnung deines Wettbewerbs hat immer Vorrang.',
     creditsTitle: 'Danksagung',
     creditsBody:
-      'Schrift Barlow von Jeremy Tribby (SIL Open Font License). Material Design Icons von Pictogrammers (Apache 2.0). Flaggen aus country-flag-icons (MIT).',
+      'Schrift Barlow von Jeremy Tribby (SIL Open Font License). Material Design Icons von Pictogrammers (Apache 2.0). Flaggen von Wikipedia (gemeinfrei).',
   },
 };
