@@ -60,13 +60,10 @@ function getCornerAlerts(match) {
   if (match.cornerEndsAtMs === null) {
     return [];
   }
-  const alerts = [
+  return [
     createAlert(match, 'corner_warning', 1, match.cornerEndsAtMs - CORNER_WARNING_MS),
     createAlert(match, 'corner_end', 1, match.cornerEndsAtMs),
   ];
-  // Full time stops the corner timer.
-  const fullTimeAtMs = isLastPeriod(match) ? getPeriodEndsAtMs(match) : null;
-  return alerts.filter((alert) => fullTimeAtMs === null || alert.fireAtMs <= fullTimeAtMs);
 }
 
 function getShootOutAlerts(match) {
@@ -81,7 +78,7 @@ function getShootOutAlerts(match) {
  */
 export function getImpliedAlerts(match, reminders) {
   if (isFinished(match)) {
-    return getShootOutAlerts(match);
+    return [...getCornerAlerts(match), ...getShootOutAlerts(match)];
   }
   return [
     ...getPeriodAlerts(match, reminders),

@@ -4,6 +4,7 @@ import { SECOND_MS } from './constants';
 import { isFinished } from './details';
 import { appendEvent, deleteEvent, getPeriodEventId } from './events';
 import { clampToRange } from './numbers';
+import { getShootOut } from './shootOut';
 
 /** Limits `adjustmentMs` of play so that the clock stays between 00:01 and the period length. */
 export function clampAdjustmentMs(match, adjustmentMs, nowMs) {
@@ -33,7 +34,7 @@ export function getReopenedState(match) {
   if (match.state === 'break') {
     return 'paused';
   }
-  return isFinished(match) && match.shootOut === null ? match.stateBeforeFinish : null;
+  return isFinished(match) && getShootOut(match) === null ? match.stateBeforeFinish : null;
 }
 
 /**
@@ -45,7 +46,13 @@ export function reopenPeriod(match, { nowMs }) {
   if (state === null) {
     return match;
   }
-  const reopenedMatch = { ...match, state, finishedAt: null, stateBeforeFinish: null };
+  const reopenedMatch = {
+    ...match,
+    state,
+    finishedAt: null,
+    stateBeforeFinish: null,
+    shootOut: null,
+  };
   if (state !== 'paused') {
     return reopenedMatch;
   }

@@ -10,6 +10,7 @@ import {
 import { getCardRemainingMs } from './cards';
 import { getRemainingMs } from './clock';
 import { adjustClock, reopenPeriod } from './clockCorrections';
+import { correctScore } from './score';
 import { endMatch, endPeriod, pauseClock, startClock } from './transitions';
 
 /** Returns the milliseconds left on the clock and on the first card. */
@@ -131,5 +132,14 @@ describe('reopening', () => {
     ['once a shoot-out has begun', playShootOut('1')],
   ])('%s changes nothing', (_, match) => {
     expect(applySteps(match, [[300, reopenPeriod]])).toBe(match);
+  });
+
+  test('reopens a match whose shoot-out a correction has made void', () => {
+    const match = applySteps(playShootOut('10'), [
+      [300, correctScore, { team: 'away', delta: 1 }],
+      [310, reopenPeriod],
+    ]);
+
+    expect(match).toMatchObject({ state: 'paused', shootOut: null });
   });
 });

@@ -27,6 +27,13 @@ test('keeps counting after the period has run out', () => {
   );
 });
 
+test('keeps counting after full time', () => {
+  const match = playMatch([[890, startCornerTimer], [910]], { presetId: null, periodCount: 1 });
+
+  expect(match.state).toBe('finished');
+  expect(getCornerRemainingMs(match, toEpochMs(910))).toBe(20_000);
+});
+
 test('leaves the match clock running', () => {
   expect(getRemainingMs(playMatch([[100, startCornerTimer]]), toEpochMs(120))).toBe(780_000);
 });

@@ -8,6 +8,7 @@ import {
 } from './clock';
 import { isFinished } from './details';
 import { appendEvent, getPeriodEventId } from './events';
+import { stopCornerTimer } from './penaltyCorner';
 
 // Each transition returns the same match when the command does not fit the state.
 
@@ -70,17 +71,19 @@ export function pauseClock(match, { nowMs }) {
   return isRunning(match) ? stopClock(match, 'paused', nowMs) : match;
 }
 
-export function endMatch(match, { nowMs }) {
-  if (isFinished(match)) {
-    return match;
-  }
+function finishMatch(match, nowMs) {
   return {
     ...(isPeriodInProgress(match) ? closePeriod(match, nowMs) : match),
     state: 'finished',
     finishedAt: nowMs,
     stateBeforeFinish: isPeriodInProgress(match) ? 'paused' : match.state,
-    cornerEndsAtMs: null,
+    // A penalty corner is played out after time, so its timer outlasts the last period.
+    cornerEndsAtMs: match.cornerEndsAtMs > nowMs ? match.cornerEndsAtMs : null,
   };
+}
+
+export function endMatch(match, { nowMs }) {
+  return isFinished(match) ? match : stopCornerTimer(finishMatch(match, nowMs));
 }
 
 /** Ends `period` if it is the one in progress, so a late confirmation never ends the next one. */
@@ -88,7 +91,7 @@ export function endPeriod(match, { period, nowMs }) {
   if (!isPeriodInProgress(match) || period !== match.currentPeriod) {
     return match;
   }
-  return isLastPeriod(match) ? endMatch(match, { nowMs }) : closePeriod(match, nowMs);
+  return isLastPeriod(match) ? finishMatch(match, nowMs) : closePeriod(match, nowMs);
 }
 
 /**

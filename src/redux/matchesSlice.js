@@ -67,9 +67,11 @@ export const selectUnfinishedMatches = createSelector([selectMatches], (matches)
   matches.filter((match) => !isFinished(match)),
 );
 
-/** Returns the matches that can have alerts: a finished one still can during its shoot-out. */
+/** Returns the matches that can have alerts: a finished one can while one of its timers is set. */
 export function selectAlertingMatches(state) {
-  return selectMatches(state).filter((match) => !isFinished(match) || isAttemptTimerSet(match));
+  return selectMatches(state).filter(
+    (match) => !isFinished(match) || match.cornerEndsAtMs !== null || isAttemptTimerSet(match),
+  );
 }
 
 export function selectHasRunningMatch(state) {

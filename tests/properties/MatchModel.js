@@ -66,10 +66,15 @@ export class MatchModel {
 
   /** Moves the device time by `durationMs`, which is negative when the time is set back. */
   passTime(durationMs) {
+    const remainingMs = this.getRemainingMs();
+    if (this.state === 'running' && durationMs > remainingMs) {
+      this.passTime(remainingMs);
+      this.passTime(durationMs - remainingMs);
+      return;
+    }
     if (this.cornerRemainingMs !== null) {
       this.cornerRemainingMs -= durationMs;
     }
-    const remainingMs = this.getRemainingMs();
     if (this.state !== 'running') {
       this.stoppedForMs += durationMs;
     } else if (this.elapsedMs + durationMs < this.savedElapsedMs) {
@@ -81,7 +86,6 @@ export class MatchModel {
     } else {
       this.addPlay(remainingMs);
       this.endPeriod();
-      this.stoppedForMs = durationMs - remainingMs;
     }
   }
 
@@ -122,16 +126,23 @@ export class MatchModel {
 
   endPeriod() {
     if (this.isInPeriod() && this.isLastPeriod()) {
-      this.endMatch();
+      this.finish();
     } else if (this.isInPeriod()) {
       this.stopClock('break');
     }
   }
 
+  finish() {
+    this.stateBeforeFinish = this.isInPeriod() ? 'paused' : this.state;
+    this.state = 'finished';
+    if (this.cornerRemainingMs <= 0) {
+      this.cornerRemainingMs = null;
+    }
+  }
+
   endMatch() {
     if (this.state !== 'finished') {
-      this.stateBeforeFinish = this.isInPeriod() ? 'paused' : this.state;
-      this.state = 'finished';
+      this.finish();
       this.cornerRemainingMs = null;
     }
   }
@@ -224,6 +235,6 @@ export class MatchModel {
       alerts.push(['corner_warning', this.cornerRemainingMs - 10_000]);
       alerts.push(['corner_end', this.cornerRemainingMs]);
     }
-    return alerts.filter(([, delayMs]) => delayMs <= fullTimeMs);
+    return alerts;
   }
 }

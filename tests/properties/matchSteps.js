@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { buildDetails } from '../../dev/buildMatch';
+import { getShootOut } from '../../src/match/shootOut';
 import * as commands from '../../src/redux/matchCommands';
 import { matchDeleted } from '../../src/redux/matchesSlice';
 import { saveNewMatch, undoLastEvent } from '../../src/redux/matchThunks';
@@ -72,7 +73,7 @@ export const MATCH_STEPS = {
   },
   reopen({ sendCommand, model, match }) {
     sendCommand(commands.periodReopened);
-    if (match?.shootOut === null) {
+    if (match && getShootOut(match) === null) {
       model.reopen();
     }
   },

@@ -5,6 +5,10 @@ import { isBoolean, isDuration, isId, isInteger, isText } from './valueChecks';
 // A match id is part of a storage key and of notification ids.
 const MATCH_ID_PATTERN = /^[\w-]{1,64}$/;
 
+function isTeamName(value) {
+  return isText(value, LIMITS.teamNameLength) && value.trim() !== '';
+}
+
 function isOptionalText(value, lengthRange) {
   return value === null || isText(value, lengthRange);
 }
@@ -15,8 +19,8 @@ function isTemperature(value, unit) {
 
 export function findInvalidDetail(match) {
   if (!isId(match.id) || !MATCH_ID_PATTERN.test(match.id)) return 'id';
-  if (!isText(match.homeName, LIMITS.teamNameLength)) return 'homeName';
-  if (!isText(match.awayName, LIMITS.teamNameLength)) return 'awayName';
+  if (!isTeamName(match.homeName)) return 'homeName';
+  if (!isTeamName(match.awayName) || match.awayName === match.homeName) return 'awayName';
   if (!SHIRT_COLOURS.includes(match.homeColour)) return 'homeColour';
   if (!SHIRT_COLOURS.includes(match.awayColour)) return 'awayColour';
   if (!VARIANTS.includes(match.variant)) return 'variant';

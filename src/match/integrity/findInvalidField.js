@@ -1,4 +1,5 @@
 import { LIMITS, TEAMS } from '../constants';
+import { getShootOutWinner } from '../shootOut';
 import { findInvalidClockField } from './clockChecks';
 import { findInvalidDetail } from './detailChecks';
 import { findInvalidLogField } from './logChecks';
@@ -6,6 +7,16 @@ import { isBoolean, isInteger, isObject, isOptionalTimestamp } from './valueChec
 
 // Every stored match passes these checks at each launch, so they are plain comparisons: a yup
 // schema takes many times as long as parsing the match.
+
+// Far beyond any real shoot-out. It bounds the quadratic check below.
+const MAX_ATTEMPT_COUNT = 1000;
+
+function hasAttemptAfterDecision(shootOut) {
+  const { attempts } = shootOut;
+  return attempts.some(
+    (_, index) => getShootOutWinner({ ...shootOut, attempts: attempts.slice(0, index) }) !== null,
+  );
+}
 
 function isValidShootOut(shootOut) {
   return (
@@ -15,7 +26,9 @@ function isValidShootOut(shootOut) {
     isInteger(shootOut.attemptSeconds, LIMITS.shootOutSeconds) &&
     isOptionalTimestamp(shootOut.attemptEndsAtMs) &&
     Array.isArray(shootOut.attempts) &&
-    shootOut.attempts.every(isBoolean)
+    shootOut.attempts.length <= MAX_ATTEMPT_COUNT &&
+    shootOut.attempts.every(isBoolean) &&
+    !hasAttemptAfterDecision(shootOut)
   );
 }
 

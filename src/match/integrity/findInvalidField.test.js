@@ -8,7 +8,7 @@ import {
 } from '../../../tests/helpers/matchFixtures';
 import { adjustClock, reopenPeriod } from '../clockCorrections';
 import { addGoal, correctScore } from '../score';
-import { endMatch, pauseClock } from '../transitions';
+import { endMatch, pauseClock, startClock } from '../transitions';
 import { findInvalidField } from './findInvalidField';
 
 // Its events are: period start, goal, the "−" that cancels it, card, clock adjustment.
@@ -146,4 +146,25 @@ test.each([
   expect(findInvalidField({ ...match, shootOut: { ...match.shootOut, ...changes } })).toBe(
     'shootOut',
   );
+});
+
+test.each([
+  ['homeName', { homeName: '  ' }],
+  ['awayName', { awayName: 'Riverside' }],
+])('refuses a %s that does not identify its team', (expectedField, changes) => {
+  expect(findInvalidField({ ...playMatch(), ...changes })).toBe(expectedField);
+});
+
+test("refuses an event whose minute is outside the event's period", () => {
+  const match = playMatch([[900, startClock]]);
+  const events = [{ ...match.events[0], matchMinute: 20 }, ...match.events.slice(1)];
+
+  expect(findInvalidField({ ...match, events })).toBe('events[0]');
+});
+
+test('refuses a shoot-out that continues after it was decided', () => {
+  const match = playShootOut('10 10 10');
+  const shootOut = { ...match.shootOut, attempts: [...match.shootOut.attempts, false] };
+
+  expect(findInvalidField({ ...match, shootOut })).toBe('shootOut');
 });

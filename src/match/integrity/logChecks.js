@@ -19,13 +19,13 @@ function hasValidEventContent(event) {
   return event.delta === 0 && event.team === null && hasValidAdjustment;
 }
 
-function isValidEvent(event, periodRange, minuteRange) {
+function isValidEvent(event, minuteRangesByPeriod) {
   return (
     isObject(event) &&
     isId(event.id) &&
     EVENT_TYPES.includes(event.type) &&
-    isInteger(event.period, periodRange) &&
-    isInteger(event.matchMinute, minuteRange) &&
+    minuteRangesByPeriod.has(event.period) &&
+    isInteger(event.matchMinute, minuteRangesByPeriod.get(event.period)) &&
     isTimestamp(event.createdAt) &&
     hasValidEventContent(event)
   );
@@ -50,8 +50,10 @@ export function findInvalidLogField(match) {
   if (!Array.isArray(events)) return 'events';
   if (!Array.isArray(cards)) return 'cards';
 
-  const periodRange = { min: 1, max: match.currentPeriod };
-  const minuteRange = { min: 0, max: getPeriodMinuteRange(match, match.currentPeriod).max };
+  const minuteRangesByPeriod = new Map();
+  for (let period = 1; period <= match.currentPeriod; period += 1) {
+    minuteRangesByPeriod.set(period, getPeriodMinuteRange(match, period));
+  }
   const playedRange = { min: 0, max: sumValues(match.earlierPeriodsPlayedMs) + getPeriodMs(match) };
   // An entry becomes null once a correction or a card has referred to it.
   const eventsById = new Map();
@@ -59,7 +61,7 @@ export function findInvalidLogField(match) {
 
   for (let index = 0; index < events.length; index += 1) {
     const event = events[index];
-    if (!isValidEvent(event, periodRange, minuteRange) || eventsById.has(event.id)) {
+    if (!isValidEvent(event, minuteRangesByPeriod) || eventsById.has(event.id)) {
       return `events[${index}]`;
     }
     if (event.delta === -1) {

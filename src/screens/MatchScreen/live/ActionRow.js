@@ -10,7 +10,7 @@ import { useMatchCommand } from '../../../hooks/useMatchCommand';
 import { useProGate } from '../../../hooks/useProGate';
 import { isLastPeriod, isPeriodInProgress } from '../../../match/clock';
 import { periodEnded } from '../../../redux/matchCommands';
-import { CornerButton } from './CornerButton';
+import { CornerButton } from '../CornerButton';
 
 export function ActionRow({ match }) {
   const { t } = useTranslation();

@@ -81,7 +81,7 @@ export function ClockReadout({ match, color }) {
 }
 
 const styles = StyleSheet.create({
-  readout: { marginTop: -4, paddingHorizontal: SIDE_PADDING, paddingBottom: 16 },
+  readout: { paddingHorizontal: SIDE_PADDING, paddingBottom: 16 },
   labels: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   leftLabel: { flexGrow: 1, fontVariant: ['tabular-nums'] },
   rightLabel: { flexShrink: 1 },

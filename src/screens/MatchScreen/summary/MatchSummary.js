@@ -13,6 +13,7 @@ import { getTimeline } from '../../../match/timeline';
 import { buildReportHtml } from '../../../report/buildReportHtml';
 import { getReportFileName } from '../../../report/getReportFileName';
 import { contentColumn, GUTTER } from '../../../theme/metrics';
+import { CornerButton } from '../CornerButton';
 import { DetailsCard } from './DetailsCard';
 import { ResultPanel } from './ResultPanel';
 import { ScoreActions } from './ScoreActions';
@@ -63,7 +64,12 @@ export function MatchSummary({ match }) {
   return (
     <Screen
       header={<AppBar title={t('periods.fullTime')} actions={<SummaryActions match={match} />} />}
-      footer={<ExportButton match={match} />}
+      footer={
+        <>
+          <CornerButton match={match} showsIcon />
+          <ExportButton match={match} />
+        </>
+      }
     >
       <FlatList
         data={rows}
