@@ -43,7 +43,9 @@ export function renderShootOut(match) {
       </table>
     </div>
     <div class="caption">
-      <strong>${winner && i18n.t('shootOut.winner', { team: getTeamName(match, winner) })}</strong>
+      <strong
+        >${winner && i18n.t('report.shootOutWinner', { team: getTeamName(match, winner) })}</strong
+      >
       <div class="legend">
         ${renderAttemptMark(true)} ${i18n.t('shootOut.scored')} ${renderAttemptMark(false)}
         ${i18n.t('shootOut.missed')}

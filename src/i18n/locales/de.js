@@ -354,6 +354,7 @@ export const de = {
     },
   },
   report: {
+    shootOutWinner: '{{team}} gewinnt das Shoot-out',
     title: 'Spielbericht',
     date: 'Datum',
     startTime: 'Anpfiff',

@@ -351,6 +351,7 @@ export const en = {
     },
   },
   report: {
+    shootOutWinner: '{{team}} win the shoot-out',
     title: 'Match report',
     date: 'Date',
     startTime: 'Start time',

@@ -349,6 +349,7 @@ export const es = {
     },
   },
   report: {
+    shootOutWinner: '{{team}} gana los shoot-outs',
     title: 'Informe del partido',
     date: 'Fecha',
     startTime: 'Hora de inicio',

@@ -359,6 +359,7 @@ export const fr = {
     },
   },
   report: {
+    shootOutWinner: '{{team}} remporte les shoot-outs',
     title: 'Rapport de match',
     date: 'Date',
     startTime: 'Coup d’envoi',

@@ -354,6 +354,7 @@ export const nl = {
     },
   },
   report: {
+    shootOutWinner: '{{team}} wint de shoot-outs',
     title: 'Wedstrijdverslag',
     date: 'Datum',
     startTime: 'Aanvang',
