@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal, Text, useTheme } from 'react-native-paper';
-import { useTranslation } from 'react-i18next';
 
 import { RADII } from '../theme/metrics';
 
@@ -13,6 +14,11 @@ export function AppDialog({ title, onDismiss, actions, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+
+  // A field behind the dialog must not keep the keyboard open.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Portal>

@@ -9,12 +9,7 @@ export function FieldError({ text }) {
     return null;
   }
   return (
-    <Text
-      role="alert"
-      aria-live="polite"
-      variant="bodySmall"
-      style={[styles.error, { color: colors.error }]}
-    >
+    <Text role="alert" aria-live="polite" variant="bodySmall" style={{ color: colors.error }}>
       {text}
     </Text>
   );
@@ -76,5 +71,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   label: { paddingHorizontal: 4, fontSize: 13, flexShrink: 1 },
-  error: { paddingHorizontal: 4 },
 });

@@ -11,7 +11,7 @@ export function MatchNotFound() {
   return (
     <Screen header={<AppBar title="Pushback" />}>
       <MessageView
-        picture={<IconDisc icon="hockey-sticks" />}
+        picture={<IconDisc icon="text-box-search-outline" />}
         title={t('match.missingTitle')}
         body={t('match.missingBody')}
       />

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { List, Menu, useTheme } from 'react-native-paper';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { List, Modal, Portal, useTheme } from 'react-native-paper';
 
-import { RADII } from '../theme/metrics';
+import { MAX_CONTENT_WIDTH, RADII } from '../theme/metrics';
 import { AppBarAction } from './AppBar';
 
-/** `items` are `{ icon, label, onPress, isDestructive? }`; falsy items are left out. */
-export function OverflowMenu({ items }) {
+// Paper's Menu closes itself when it is opened within 250 ms of mounting, and its titles cannot
+// wrap, so this is a Modal of list rows in the app bar's corner.
+function MenuPopup({ items, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
+  const columnMargin = Math.max(useWindowDimensions().width - MAX_CONTENT_WIDTH, 0) / 2;
 
   function renderItem({ icon, label, onPress, isDestructive }) {
-    // List.Item in place of Menu.Item, whose title cannot wrap.
     return (
       <List.Item
         key={label}
@@ -23,11 +23,15 @@ export function OverflowMenu({ items }) {
         titleNumberOfLines={3}
         titleStyle={isDestructive && { color: colors.error }}
         style={styles.item}
-        left={(props) => (
-          <List.Icon {...props} icon={icon} color={isDestructive ? colors.error : colors.primary} />
+        left={({ style }) => (
+          <List.Icon
+            icon={icon}
+            color={isDestructive ? colors.error : colors.primary}
+            style={[style, styles.icon]}
+          />
         )}
         onPress={() => {
-          setIsOpen(false);
+          onClose();
           onPress();
         }}
       />
@@ -35,26 +39,43 @@ export function OverflowMenu({ items }) {
   }
 
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
-      statusBarHeight={0}
-      overlayAccessibilityLabel={t('common.close')}
-      contentStyle={styles.menu}
-      anchor={
-        <AppBarAction
-          icon="dots-vertical"
-          label={t('common.moreOptions')}
-          onPress={() => setIsOpen(true)}
-        />
-      }
-    >
-      {items.filter(Boolean).map(renderItem)}
-    </Menu>
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={[styles.wrapper, { paddingRight: columnMargin + 8 }]}
+        contentContainerStyle={[styles.surface, { backgroundColor: colors.raisedSurface }]}
+      >
+        <ScrollView role="menu" style={styles.list} contentContainerStyle={styles.listContent}>
+          {items.map(renderItem)}
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+/** `items` are `{ icon, label, onPress, isDestructive? }`; falsy items are left out. */
+export function OverflowMenu({ items }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <AppBarAction
+        icon="dots-vertical"
+        label={t('common.moreOptions')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <MenuPopup items={items.filter(Boolean)} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  menu: { width: 280, borderRadius: RADII.surface },
-  item: { paddingVertical: 6, paddingRight: 12 },
+  wrapper: { alignItems: 'flex-end', justifyContent: 'flex-start', paddingVertical: 6 },
+  surface: { width: 288, maxHeight: '100%', borderRadius: RADII.surface },
+  list: { flexGrow: 0, borderRadius: RADII.surface },
+  listContent: { paddingVertical: 6 },
+  item: { minHeight: 52, justifyContent: 'center', paddingVertical: 4, paddingRight: 12 },
+  icon: { alignSelf: 'center' },
 });

@@ -87,7 +87,7 @@ export function PillButton({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', overflow: 'hidden' },
+  button: { minWidth: 76, justifyContent: 'center', overflow: 'hidden' },
   disabled: { opacity: DISABLED_OPACITY },
   content: {
     flexDirection: 'row',

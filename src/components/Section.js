@@ -13,15 +13,16 @@ export function SectionTitle({ children }) {
 }
 
 /** A rounded surface under an optional title. `isPadded` suits fields; list rows pad themselves. */
-export function Section({ title, isPadded = false, style, children }) {
+export function Section({ title, isPadded = false, fillsHeight = false, style, children }) {
   const { colors } = useTheme();
   return (
-    <View style={!title && styles.untitled}>
+    <View style={[!title && styles.untitled, fillsHeight && styles.filling]}>
       {title && <SectionTitle>{title}</SectionTitle>}
       <View
         style={[
           styles.surface,
           isPadded && styles.padded,
+          fillsHeight && styles.filling,
           { backgroundColor: colors.surface },
           style,
         ]}
@@ -52,6 +53,7 @@ export function SectionRow({ isFirst, isLast, hasDivider = !isFirst, children })
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: 8, paddingTop: 18, paddingBottom: 8 },
+  filling: { flexGrow: 1 },
   untitled: { paddingTop: GUTTER },
   surface: { borderRadius: RADII.surface, overflow: 'hidden' },
   padded: { padding: 14, gap: 10 },

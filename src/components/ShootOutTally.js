@@ -21,7 +21,7 @@ function AttemptMark({ isScored, isNext }) {
       <View
         style={[
           styles.mark,
-          { borderWidth: isNext ? 3 : 1.5, borderColor: isNext ? colors.primary : colors.divider },
+          { borderWidth: isNext ? 3 : 1, borderColor: isNext ? colors.primary : colors.outline },
         ]}
       />
     );

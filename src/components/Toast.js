@@ -5,8 +5,8 @@ import Toast from 'react-native-toast-message';
 
 import { GUTTER, MAX_CONTENT_WIDTH, RADII } from '../theme/metrics';
 
-// Clears the main button at the bottom of every screen, and Live match's row of actions.
-const BOTTOM_CLEARANCE = 148;
+// Clears the main button at the bottom of every screen, and stays below Live match's cards.
+const BOTTOM_CLEARANCE = 79;
 
 function displayToast(type, text) {
   Toast.show({ type, text1: text });
@@ -47,13 +47,13 @@ const TOAST_LAYOUTS = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  // A toast lies over the pitch, where it must not swallow the swipe of the next goal.
+  // A toast lies over Live match's buttons, whose taps it must not swallow.
   return (
     <View style={styles.host}>
       <Toast
         config={TOAST_LAYOUTS}
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        bottomOffset={Math.max(insets.bottom, GUTTER) + BOTTOM_CLEARANCE}
         swipeable={false}
       />
     </View>
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     marginHorizontal: 2 * GUTTER,
     paddingHorizontal: 16,
-    paddingVertical: 13,
+    paddingVertical: 14,
     borderRadius: RADII.surface,
     pointerEvents: 'none',
   },

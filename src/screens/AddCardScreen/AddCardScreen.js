@@ -109,7 +109,7 @@ function AddCardForm({ match }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       >
-        <Section isPadded style={isShort && styles.denseSection}>
+        <Section isPadded fillsHeight style={isShort && styles.denseSection}>
           <SegmentedControl
             options={getTeamOptions(match, getDisplayedTeams(match))}
             selectedValue={form.values.team}

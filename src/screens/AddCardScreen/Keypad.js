@@ -48,7 +48,7 @@ export function Keypad({ form }) {
         label={digit}
         onPress={() => setRecipient((playerNumber + digit).slice(0, MAX_LENGTH))}
       >
-        <Numerals size={26}>{digit}</Numerals>
+        <Numerals size={28}>{digit}</Numerals>
       </Key>
     );
   }
@@ -84,11 +84,11 @@ export function Keypad({ form }) {
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: 5 },
-  row: { flexDirection: 'row', gap: 6 },
+  keypad: { flexGrow: 1, gap: 5 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   key: {
     flex: 1,
-    height: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.field,

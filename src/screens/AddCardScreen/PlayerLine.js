@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { CardIcon } from '../../components/CardIcon';
 import { FieldError } from '../../components/FieldFrame';
@@ -52,15 +52,19 @@ export function PlayerLine({ match, form }) {
           <EarlierCards match={match} cards={getPlayerCards(match, team, playerNumber)} />
         )}
       </View>
-      <Numerals
-        testID="player-number"
-        aria-live="polite"
-        size={50}
-        isTrimmed
-        color={playerNumber === null ? colors.outline : colors.text}
-      >
-        {playerNumber ?? '–'}
-      </Numerals>
+      {isStaff ? (
+        <Icon source="account-tie" size={40} color={colors.text} />
+      ) : (
+        <Numerals
+          testID="player-number"
+          aria-live="polite"
+          size={50}
+          isTrimmed
+          color={playerNumber === null ? colors.outline : colors.text}
+        >
+          {playerNumber ?? '#'}
+        </Numerals>
+      )}
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function FeatureList() {
     <View style={styles.list}>
       {FEATURES.map(({ name, icon }) => (
         <View key={name} accessible style={styles.feature}>
-          <IconDisc icon={icon} size={42} />
+          <IconDisc icon={icon} size={44} />
           <View style={styles.text}>
             <Text variant="labelLarge">{t(`paywall.features.${name}.title`)}</Text>
             <SecondaryText>{t(`paywall.features.${name}.body`)}</SecondaryText>
@@ -30,7 +30,14 @@ export function FeatureList() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 12, paddingHorizontal: 8, paddingTop: 16, paddingBottom: 20 },
+  list: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: 12,
+    paddingHorizontal: 8,
+    paddingTop: 14,
+    paddingBottom: 20,
+  },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   text: { flex: 1 },
 });

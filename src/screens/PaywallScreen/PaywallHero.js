@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   card: {
     width: 86,
     height: 92,
-    marginHorizontal: -2,
+    marginHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

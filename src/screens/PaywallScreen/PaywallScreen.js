@@ -133,7 +133,7 @@ export function PaywallScreen({ navigation }) {
       header={<AppBar leading={<CloseAction />} title="Pushback Pro" />}
       footer={renderButtons()}
     >
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.scrollContent}>
         <PaywallHero />
         <View style={styles.content}>
           <FeatureList />
@@ -146,7 +146,8 @@ export function PaywallScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...contentColumn, paddingHorizontal: GUTTER },
+  scrollContent: { flexGrow: 1 },
+  content: { ...contentColumn, flexGrow: 1, paddingHorizontal: GUTTER },
   terms: { marginTop: 8, paddingHorizontal: 12, textAlign: 'center', fontSize: 13 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { fontSize: 14 },

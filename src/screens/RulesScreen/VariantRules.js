@@ -7,10 +7,11 @@ import { Chip } from '../../components/Chip';
 import { getCountryName } from '../../components/countryOptions';
 import { SecondaryText } from '../../components/SecondaryText';
 import { useOpenLink } from '../../components/useOpenLink';
-import { formatMinutes, joinParts } from '../../i18n/formatting';
+import { formatMinutes } from '../../i18n/formatting';
 import { describeFormat } from '../../i18n/periodText';
 import { getRulesLink, INTERNATIONAL } from '../../match/countries';
 import { getLevelPresets } from '../../match/presets';
+import { RADII } from '../../theme/metrics';
 
 function CardTime({ colour, seconds }) {
   const { t } = useTranslation();
@@ -28,17 +29,19 @@ function CardTime({ colour, seconds }) {
 
 function PresetTimes({ preset }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const breaks = [
     preset.breakSeconds > 0 &&
       t('rules.breakLength', { duration: formatMinutes(preset.breakSeconds) }),
     t('rules.halfTimeLength', { duration: formatMinutes(preset.halfTimeBreakSeconds) }),
   ];
   return (
-    <View accessible style={styles.preset}>
-      <Text variant="titleSmall">
-        {joinParts([preset.level && t(`levels.${preset.level}`), describeFormat(preset)])}
-      </Text>
-      <SecondaryText>{joinParts(breaks)}</SecondaryText>
+    <View accessible style={[styles.preset, { backgroundColor: colors.background }]}>
+      <View style={styles.format}>
+        <Text variant="titleMedium">{describeFormat(preset)}</Text>
+        {preset.level && <SecondaryText>{t(`levels.${preset.level}`)}</SecondaryText>}
+      </View>
+      <SecondaryText style={styles.breaks}>{breaks.filter(Boolean).join('\n')}</SecondaryText>
     </View>
   );
 }
@@ -94,10 +97,13 @@ const styles = StyleSheet.create({
   cardTime: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   preset: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 12,
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 7,
+    borderRadius: RADII.field,
   },
+  format: { flex: 1 },
+  breaks: { flex: 1, textAlign: 'right' },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

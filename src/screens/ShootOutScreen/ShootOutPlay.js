@@ -14,6 +14,7 @@ import { Section } from '../../components/Section';
 import { ShootOutTally } from '../../components/ShootOutTally';
 import { WakeLock } from '../../components/WakeLock';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { getShootOutWinner } from '../../match/shootOut';
 import {
@@ -26,7 +27,8 @@ import { AttemptReadout, WinnerReadout } from './Readouts';
 
 function AttemptControls({ shootOut, onStartTimer, onRecord }) {
   const { t } = useTranslation();
-  const outcomeProps = { size: 'large', isDense: true, style: styles.outcome };
+  const { isShort } = useIsCompact();
+  const outcomeProps = { size: isShort ? 'regular' : 'hero', isDense: true, style: styles.outcome };
   return (
     <>
       <View style={styles.outcomes}>
