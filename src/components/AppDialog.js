@@ -10,7 +10,7 @@ import { RADII } from '../theme/metrics';
  * A dialog that is open while it is mounted. Its content scrolls, and it stays above the keyboard.
  * It is built on Paper's Modal, because Paper's Dialog does neither.
  */
-export function AppDialog({ title, onDismiss, actions, children }) {
+export function AppDialog({ title, titleAction, onDismiss, actions, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
@@ -35,9 +35,12 @@ export function AppDialog({ title, onDismiss, actions, children }) {
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
-            <Text role="heading" variant="headlineSmall">
-              {title}
-            </Text>
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="headlineSmall" style={styles.title}>
+                {title}
+              </Text>
+              {titleAction && <View style={styles.titleAction}>{titleAction}</View>}
+            </View>
             {children}
           </ScrollView>
           <View style={styles.actions}>{actions}</View>
@@ -51,6 +54,9 @@ const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', padding: 16 },
   surface: { width: '100%', maxWidth: 420, maxHeight: '100%', borderRadius: RADII.panel },
   dialog: { flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  title: { flex: 1 },
+  titleAction: { margin: -10 },
   scroll: { flexGrow: 0 },
   content: { gap: 12, padding: 20, paddingTop: 22, paddingBottom: 8 },
   actions: {

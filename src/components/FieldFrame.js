@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
   labelRow: {
     position: 'absolute',
     top: -12,
-    left: 9,
-    right: 4,
+    left: 8,
+    right: 0,
     height: 24,
     flexDirection: 'row',
     alignItems: 'center',

@@ -33,7 +33,7 @@ export function ScoreStepper({ match, team, size }) {
       <Numerals
         testID={`${team}-score`}
         aria-label={t('live.score', { team: teamName, score })}
-        size={Math.min(size, (size * 1.65) / digitCount)}
+        size={Math.min(size, (size * 1.55) / digitCount)}
         isTrimmed
       >
         {score}

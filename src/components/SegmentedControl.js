@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { getShirtColour, getTeamName } from '../match/teams';
-import { TOUCH_TARGET } from '../theme/metrics';
+import { limitedTextScale, TOUCH_TARGET } from '../theme/metrics';
 import { ShirtIcon } from './ShirtIcon';
 
 /** Returns the options of a SegmentedControl for `teams`. */
@@ -46,7 +46,8 @@ export function SegmentedControl({
           {picture}
           <Text
             variant="labelLarge"
-            numberOfLines={2}
+            numberOfLines={1}
+            {...limitedTextScale}
             style={[styles.label, { color: isSelected ? colors.onTonal : unselectedColor }]}
           >
             {label}
@@ -76,5 +77,5 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 10,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

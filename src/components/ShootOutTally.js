@@ -56,7 +56,7 @@ function TeamTally({ match, team }) {
       style={styles.team}
     >
       <View style={styles.attempts}>
-        <TeamLabel match={match} team={team} />
+        <TeamLabel match={match} team={team} numberOfLines={1} />
         <View style={styles.marks}>
           {Array.from({ length: markCount }, (_, index) => (
             <AttemptMark
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   tally: { gap: 14, paddingHorizontal: 16, paddingVertical: 14 },
   team: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   attempts: { flex: 1, gap: 7 },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  mark: { width: 28, height: 28, borderRadius: 9, alignItems: 'center', justifyContent: 'center' },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  mark: { width: 26, height: 26, borderRadius: 8, alignItems: 'center', justifyContent: 'center' },
 });

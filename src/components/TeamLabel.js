@@ -18,5 +18,5 @@ export function TeamLabel({ match, team, variant = 'titleMedium', style, ...text
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: 8, flexShrink: 1 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

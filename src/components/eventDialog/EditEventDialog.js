@@ -49,17 +49,17 @@ export function EditEventDialog({ match, entry, onDelete, onClose }) {
     <AppDialog
       title={getEntryTitle(match, entry)}
       onDismiss={onClose}
+      titleAction={
+        <RoundButton
+          icon="delete-outline"
+          label={t('common.delete')}
+          color={colors.error}
+          onPress={onDelete}
+        />
+      }
       actions={
         <>
-          <View style={styles.deleteButton}>
-            <RoundButton
-              icon="delete-outline"
-              label={t('common.delete')}
-              color={colors.error}
-              onPress={onDelete}
-            />
-          </View>
-          <PillButton mode="text" isDense label={t('common.cancel')} onPress={onClose} />
+          <PillButton mode="text" label={t('common.cancel')} onPress={onClose} />
           <PillButton label={t('common.save')} onPress={form.submitForm} />
         </>
       }
@@ -84,5 +84,4 @@ export function EditEventDialog({ match, entry, onDelete, onClose }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   field: { flex: 1 },
-  deleteButton: { flexGrow: 1, marginLeft: -6 },
 });

@@ -16,7 +16,7 @@ import { getTeamOptions, SegmentedControl } from '../../components/SegmentedCont
 import { CardDurationStepper } from '../../components/Stepper';
 import { TextField } from '../../components/TextField';
 import { useFormErrors } from '../../hooks/useFormErrors';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { useMatch } from '../../hooks/useMatch';
 import { getDefaultCardSeconds } from '../../match/cards';
 import { CARD_COLOURS } from '../../match/constants';
@@ -79,7 +79,7 @@ function TimeFields({ form }) {
 function AddCardForm({ match }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isShort } = useIsCompact();
+  const { isShort, isTablet } = useWindowClass();
   const contentStyle = useScrollContentStyle({ hasFooter: true });
   const form = useCardForm(match);
   const getErrorText = useFormErrors(form);
@@ -109,7 +109,7 @@ function AddCardForm({ match }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
       >
-        <Section isPadded fillsHeight style={isShort && styles.denseSection}>
+        <Section isPadded fillsHeight={!isTablet} style={isShort && styles.denseSection}>
           <SegmentedControl
             options={getTeamOptions(match, getDisplayedTeams(match))}
             selectedValue={form.values.team}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { Numerals } from '../../components/Numerals';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { LIMITS } from '../../match/constants';
 import { limitedTextScale, RADII, TOUCH_TARGET } from '../../theme/metrics';
 
@@ -34,6 +35,7 @@ function Key({ label, isSelected, onPress, children }) {
 export function Keypad({ form }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isTablet } = useWindowClass();
   const { playerNumber, isStaff } = form.values;
 
   function setRecipient(text, isStaffCard = false) {
@@ -48,13 +50,13 @@ export function Keypad({ form }) {
         label={digit}
         onPress={() => setRecipient((playerNumber + digit).slice(0, MAX_LENGTH))}
       >
-        <Numerals size={28}>{digit}</Numerals>
+        <Numerals size={isTablet ? 38 : 28}>{digit}</Numerals>
       </Key>
     );
   }
 
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, isTablet && styles.tabletKeypad]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={styles.row}>
           {digits.map(renderDigit)}
@@ -85,6 +87,7 @@ export function Keypad({ form }) {
 
 const styles = StyleSheet.create({
   keypad: { flexGrow: 1, gap: 5 },
+  tabletKeypad: { height: 380 },
   row: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   key: {
     flex: 1,

@@ -77,11 +77,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    paddingLeft: 10,
+    paddingLeft: 4,
     paddingRight: 16,
     paddingVertical: 9,
   },
-  minute: { width: 38, textAlign: 'right' },
+  minute: { width: 46, textAlign: 'right' },
   text: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

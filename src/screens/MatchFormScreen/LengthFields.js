@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '../../components/FieldFrame';
 import { TextField } from '../../components/TextField';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { getBreakFields } from '../../match/matchForm';
 
+const MIN_FIELD_WIDTH = 80;
+
 export function LengthFields({ form, arePeriodsLocked }) {
   const { t } = useTranslation();
   const getErrorText = useFormErrors(form);
   const { hasBreak, hasHalfTime } = getBreakFields(form.values.periodCount);
+  const fieldWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const fields = [
     {
       name: 'periodCount',
@@ -35,16 +38,19 @@ export function LengthFields({ form, arePeriodsLocked }) {
     );
   }
 
-  // Two pairs, so that a narrow phone wraps to two even rows.
+  // Fields wrap in pairs, so that a narrow phone or large text gives two even rows.
+  function renderPair(pair) {
+    const widthStyle = { flexGrow: pair.length, flexBasis: pair.length * fieldWidth };
+    return (
+      pair.length > 0 && <View style={[styles.pair, widthStyle]}>{pair.map(renderField)}</View>
+    );
+  }
+
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.pair}>{fields.slice(0, 2).map(renderField)}</View>
-        {fields.length > 2 && (
-          <View style={[styles.pair, fields.length === 3 && styles.single]}>
-            {fields.slice(2).map(renderField)}
-          </View>
-        )}
+        {renderPair(fields.slice(0, 2))}
+        {renderPair(fields.slice(2))}
       </View>
       {fields.map(({ name }) => (
         <FieldError key={name} text={getErrorText(name)} />
@@ -55,7 +61,6 @@ export function LengthFields({ form, arePeriodsLocked }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 10 },
-  pair: { flexGrow: 2, flexBasis: 162, flexDirection: 'row', gap: 6 },
-  single: { flexGrow: 1, flexBasis: 78 },
+  pair: { flexShrink: 1, flexDirection: 'row', gap: 6 },
   field: { flex: 1 },
 });

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getActivationProps } from '../../components/activationProps';
 import { playTapHaptic } from '../../components/haptics';
 import { useBackInterception } from '../../hooks/useBackInterception';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { contentColumn, GUTTER, limitedTextScale, RADII } from '../../theme/metrics';
 
 const UNLOCK_HOLD_MS = 1200;
@@ -27,6 +28,8 @@ function UnlockBar({ onUnlock }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The bar is as high as Live match's two rows of buttons, which it covers.
+  const { isShort } = useWindowClass();
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
   useBackInterception(playTapHaptic);
@@ -50,7 +53,10 @@ function UnlockBar({ onUnlock }) {
         onPressIn={() => progress.set(withTiming(1, FILL_TIMING))}
         onPressOut={() => progress.set(withTiming(0))}
         onLongPress={unlock}
-        style={[styles.bar, { backgroundColor: colors.inverseSurface }]}
+        style={[
+          styles.bar,
+          { height: isShort ? 112 : 128, backgroundColor: colors.inverseSurface },
+        ]}
         {...getActivationProps(t('live.unlock'), unlock)}
       >
         <Animated.View style={[styles.fill, { backgroundColor: colors.outline }, fillStyle]} />
@@ -82,7 +88,6 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   footer: { ...contentColumn, position: 'absolute', bottom: 0, paddingHorizontal: GUTTER },
   bar: {
-    height: 128,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

@@ -18,8 +18,18 @@ function TeamLine({ match, team, result: { score, shootOutScore, winner } }) {
   const hasLost = winner !== null && winner !== team;
   return (
     <View style={styles.line}>
-      <TeamLabel match={match} team={team} variant={hasLost ? 'bodyLarge' : 'titleMedium'} />
-      <Numerals size={26} color={hasLost ? colors.secondaryText : colors.text}>
+      <TeamLabel
+        match={match}
+        team={team}
+        variant={hasLost ? 'bodyLarge' : 'titleMedium'}
+        style={styles.team}
+      />
+      <Numerals
+        size={26}
+        allowFontScaling
+        maxFontSizeMultiplier={1.6}
+        color={hasLost ? colors.secondaryText : colors.text}
+      >
         {shootOutScore ? `${score[team]} (${shootOutScore[team]})` : score[team]}
       </Numerals>
     </View>
@@ -61,6 +71,7 @@ export function MatchRow({ match, onDelete }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 10 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
+  team: { paddingVertical: 3 },
   captionLine: { marginBottom: 3 },
   caption: { flexShrink: 1 },
 });

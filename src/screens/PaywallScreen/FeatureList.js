@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { IconDisc } from '../../components/IconDisc';
 import { SecondaryText } from '../../components/SecondaryText';
+import { GUTTER, RADII } from '../../theme/metrics';
 
 const FEATURES = [
   { name: 'cards', icon: 'cards' },
@@ -14,8 +15,9 @@ const FEATURES = [
 
 export function FeatureList() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, { backgroundColor: colors.surface }]}>
       {FEATURES.map(({ name, icon }) => (
         <View key={name} accessible style={styles.feature}>
           <IconDisc icon={icon} size={44} />
@@ -33,10 +35,11 @@ const styles = StyleSheet.create({
   list: {
     flexGrow: 1,
     justifyContent: 'space-evenly',
-    gap: 12,
-    paddingHorizontal: 8,
-    paddingTop: 14,
-    paddingBottom: 20,
+    gap: 10,
+    marginTop: GUTTER,
+    marginBottom: 20,
+    padding: GUTTER,
+    borderRadius: RADII.surface,
   },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   text: { flex: 1 },

@@ -5,7 +5,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { CardIcon } from '../../components/CardIcon';
 import { Numerals } from '../../components/Numerals';
 import { ScrollingPanel } from '../../components/ScrollingPanel';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { describePlayer } from '../../i18n/eventText';
 import { CARD_SHAPES } from '../../theme/cardShapes';
 import { RADII } from '../../theme/metrics';
@@ -60,7 +60,7 @@ function CardFan() {
 export function PaywallHero() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isShort } = useIsCompact();
+  const { isShort } = useWindowClass();
   return (
     <ScrollingPanel>
       {!isShort && <CardFan />}

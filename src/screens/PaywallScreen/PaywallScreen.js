@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SecondaryText } from '../../components/SecondaryText';
 import { useOpenLink } from '../../components/useOpenLink';
 import { useStoreActions } from '../../components/useStoreActions';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { selectIsSubscriber } from '../../redux/sessionSlice';
 import { contentColumn, GUTTER } from '../../theme/metrics';
 import { FeatureList } from './FeatureList';
@@ -50,6 +51,7 @@ export function PaywallScreen({ navigation }) {
   const { pendingAction, purchase, restore } = useStoreActions(
     () => navigation.isFocused() && navigation.goBack(),
   );
+  const { isTablet } = useWindowClass();
   const planId = chosenPlanId ?? offers[0]?.planId;
 
   function renderPlans() {
@@ -133,7 +135,7 @@ export function PaywallScreen({ navigation }) {
       header={<AppBar leading={<CloseAction />} title="Pushback Pro" />}
       footer={renderButtons()}
     >
-      <ScrollView contentContainerStyle={styles.scrollContent}>
+      <ScrollView contentContainerStyle={!isTablet && styles.scrollContent}>
         <PaywallHero />
         <View style={styles.content}>
           <FeatureList />
@@ -152,6 +154,6 @@ const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { fontSize: 14 },
   buttons: { flexDirection: 'row', gap: 8 },
-  restore: { minWidth: 112, flexShrink: 1 },
+  restore: { minWidth: 112, paddingHorizontal: 4, flexShrink: 1 },
   purchase: { flexGrow: 1, flexShrink: 1 },
 });

@@ -98,12 +98,13 @@ const styles = StyleSheet.create({
   preset: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    flexWrap: 'wrap',
+    columnGap: 12,
     paddingHorizontal: 12,
     paddingVertical: 7,
     borderRadius: RADII.field,
   },
-  format: { flex: 1 },
-  breaks: { flex: 1, textAlign: 'right' },
+  format: { flexGrow: 1 },
+  breaks: { flexShrink: 1, textAlign: 'right' },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

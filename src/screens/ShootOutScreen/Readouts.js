@@ -6,6 +6,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { Numerals } from '../../components/Numerals';
 import { ShirtIcon } from '../../components/ShirtIcon';
 import { useNow } from '../../hooks/useNow';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { formatCountdown, formatScore } from '../../i18n/formatting';
 import {
   getAttemptRemainingMs,
@@ -17,13 +18,14 @@ import { getShirtColour, getTeamName } from '../../match/teams';
 import { limitedTextScale } from '../../theme/metrics';
 
 function useNumeralSize() {
-  return Math.min((useWindowDimensions().height - 400) * 0.42, 190);
+  return Math.min((useWindowDimensions().height - 380) * 0.42, 190);
 }
 
 /** The panel's frame: a team's shirt and `title` above the numerals, and `caption` below them. */
 function Readout({ match, team, title, caption, children }) {
   const { colors } = useTheme();
   const size = useNumeralSize();
+  const { isShort } = useWindowClass();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${caption}`);
   }, [title, caption]);
@@ -33,12 +35,12 @@ function Readout({ match, team, title, caption, children }) {
       <View style={styles.titleRow}>
         <ShirtIcon
           colour={getShirtColour(match, team)}
-          size={30}
+          size={isShort ? 22 : 30}
           outlineColor={colors.onAppBarMuted}
         />
         <Text
           testID="shoot-out-title"
-          variant="titleLarge"
+          variant={isShort ? 'titleMedium' : 'titleLarge'}
           style={[styles.title, { color: colors.onAppBar }]}
           {...limitedTextScale}
         >

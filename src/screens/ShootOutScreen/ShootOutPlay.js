@@ -14,7 +14,7 @@ import { Section } from '../../components/Section';
 import { ShootOutTally } from '../../components/ShootOutTally';
 import { WakeLock } from '../../components/WakeLock';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { getShootOutWinner } from '../../match/shootOut';
 import {
@@ -27,7 +27,7 @@ import { AttemptReadout, WinnerReadout } from './Readouts';
 
 function AttemptControls({ shootOut, onStartTimer, onRecord }) {
   const { t } = useTranslation();
-  const { isShort } = useIsCompact();
+  const { isShort } = useWindowClass();
   const outcomeProps = { size: isShort ? 'regular' : 'hero', isDense: true, style: styles.outcome };
   return (
     <>
@@ -48,7 +48,7 @@ function AttemptControls({ shootOut, onStartTimer, onRecord }) {
         />
       </View>
       <PillButton
-        size="hero"
+        size={isShort ? 'large' : 'hero'}
         isDense
         icon="timer-outline"
         label={t(

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { PillButton } from '../../../components/PillButton';
-import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { useMatchCommand } from '../../../hooks/useMatchCommand';
 import { useProGate } from '../../../hooks/useProGate';
 import { isLastPeriod, isPeriodInProgress } from '../../../match/clock';
@@ -15,7 +15,7 @@ import { CornerButton } from '../CornerButton';
 export function ActionRow({ match }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow } = useIsCompact();
+  const { isNarrow } = useWindowClass();
   const { isLocked, requirePro } = useProGate();
   const dispatchCommand = useMatchCommand(match.id);
   // The dialog is tied to its period, so that it can never end a later one.

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { EventDialog } from '../../../components/eventDialog/EventDialog';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { getActiveCards } from '../../../match/cards';
 import { getDisplayedTeams } from '../../../match/teams';
 import { GUTTER } from '../../../theme/metrics';
@@ -16,10 +17,11 @@ function getSlots(match, cards) {
     : getDisplayedTeams(match).map((team) => cards.find((card) => card.team === team));
 }
 
-/** The active cards. More than two scroll sideways, soonest expiry first. */
+/** The active cards. On a phone, more than two scroll sideways, soonest expiry first. */
 export function CardStrip({ match }) {
   // An expiry leaves the match unchanged but raises a banner, which runs this selector again.
   const cards = useSelector(() => getActiveCards(match, Date.now()), shallowEqual);
+  const { isNarrow, isTablet } = useWindowClass();
   const [editedEventId, setEditedEventId] = useState(null);
 
   function renderCard(card, style) {
@@ -34,25 +36,33 @@ export function CardStrip({ match }) {
     );
   }
 
+  function renderCards() {
+    if (cards.length <= 2) {
+      const renderSlot = (card) =>
+        card ? renderCard(card, styles.slot) : <View key="empty" style={styles.slot} />;
+      return <View style={styles.row}>{getSlots(match, cards).map(renderSlot)}</View>;
+    }
+    if (isTablet) {
+      return (
+        <View style={styles.grid}>{cards.map((card) => renderCard(card, styles.gridCard))}</View>
+      );
+    }
+    // The width leaves part of the third card in view, which shows that the strip scrolls.
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.scrollContent}
+      >
+        {cards.map((card) => renderCard(card, { width: isNarrow ? 128 : 160 }))}
+      </ScrollView>
+    );
+  }
+
   return (
     <>
-      {cards.length > 2 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroll}
-          contentContainerStyle={styles.scrollContent}
-        >
-          {cards.map((card) => renderCard(card, styles.scrolledCard))}
-        </ScrollView>
-      )}
-      {cards.length > 0 && cards.length <= 2 && (
-        <View style={styles.row}>
-          {getSlots(match, cards).map((card) =>
-            card ? renderCard(card, styles.slot) : <View key="empty" style={styles.slot} />,
-          )}
-        </View>
-      )}
+      {cards.length > 0 && renderCards()}
       {editedEventId && (
         <EventDialog match={match} eventId={editedEventId} onClose={() => setEditedEventId(null)} />
       )}
@@ -65,5 +75,6 @@ const styles = StyleSheet.create({
   slot: { flex: 1 },
   scroll: { flexGrow: 0, marginHorizontal: -GUTTER },
   scrollContent: { gap: 8, paddingHorizontal: GUTTER },
-  scrolledCard: { width: 158 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  gridCard: { width: '32.4%' },
 });

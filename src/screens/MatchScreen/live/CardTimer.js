@@ -5,13 +5,15 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { CardIcon } from '../../../components/CardIcon';
 import { Numerals } from '../../../components/Numerals';
 import { SecondaryText } from '../../../components/SecondaryText';
+import { ShirtIcon } from '../../../components/ShirtIcon';
 import { useNow } from '../../../hooks/useNow';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { describeCardHolder, describeCardRecipient } from '../../../i18n/eventText';
 import { formatCountdown, joinParts } from '../../../i18n/formatting';
 import { getCardRemainingMs } from '../../../match/cards';
 import { getTotalPlayedMs, isRunning } from '../../../match/clock';
 import { SECOND_MS } from '../../../match/constants';
-import { getTeamName } from '../../../match/teams';
+import { getShirtColour, getTeamName } from '../../../match/teams';
 import { CARD_SHAPES } from '../../../theme/cardShapes';
 import { RADII, TOUCH_TARGET } from '../../../theme/metrics';
 
@@ -26,6 +28,7 @@ function getTickAnchorMs(match, card) {
 export function CardTimer({ match, card, style, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowClass();
   const remainingMs = getCardRemainingMs(match, card, useNow(getTickAnchorMs(match, card)));
   const countdown = formatCountdown(remainingMs);
   const remainingShare = remainingMs / (card.durationSeconds * SECOND_MS);
@@ -49,11 +52,15 @@ export function CardTimer({ match, card, style, onPress }) {
           <Text variant="labelMedium" {...textProps}>
             {describeCardRecipient(card)}
           </Text>
-          <SecondaryText style={styles.teamName} {...textProps}>
-            {getTeamName(match, card.team)}
-          </SecondaryText>
+          {isNarrow ? (
+            <ShirtIcon colour={getShirtColour(match, card.team)} size={15} />
+          ) : (
+            <SecondaryText style={styles.teamName} {...textProps}>
+              {getTeamName(match, card.team)}
+            </SecondaryText>
+          )}
         </View>
-        <Numerals size={28}>{countdown}</Numerals>
+        <Numerals size={isNarrow ? 24 : 28}>{countdown}</Numerals>
         <View
           style={[
             styles.progress,

@@ -4,6 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 
 import { Numerals } from '../../../components/Numerals';
 import { MAX_DISPLAYED_MS, useClockReading } from '../../../hooks/useClockReading';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { formatMatchMinute, formatStopwatch, joinParts } from '../../../i18n/formatting';
 import { getStageName } from '../../../i18n/periodText';
 import { getMatchMinute } from '../../../match/matchMinute';
@@ -44,14 +45,19 @@ function getLabels(t, match, { nowMs, isOverrun }) {
 export function ClockReadout({ match, color }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const { isNarrow } = useWindowClass();
   const reading = useClockReading(match, { ticksWhilePaused: true });
   const [leftLabel, rightLabel] = getLabels(t, match, reading);
 
   const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SIDE_PADDING;
   const getFittingSize = (characterCount) =>
     availableWidth / (characterCount * CHARACTER_WIDTH_RATIO);
-  const fullSize = Math.min(getFittingSize(5), (height - 340) * 0.33);
-  const labelProps = { variant: 'titleMedium', numberOfLines: 1, ...limitedTextScale };
+  const fullSize = Math.min(getFittingSize(5), (height - 330) * 0.32);
+  const labelProps = {
+    variant: isNarrow ? 'titleSmall' : 'titleMedium',
+    numberOfLines: 1,
+    ...limitedTextScale,
+  };
 
   return (
     <View style={styles.readout}>
@@ -83,7 +89,7 @@ export function ClockReadout({ match, color }) {
 const styles = StyleSheet.create({
   readout: { paddingHorizontal: SIDE_PADDING, paddingBottom: 16 },
   labels: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  leftLabel: { flexGrow: 1, fontVariant: ['tabular-nums'] },
+  leftLabel: { flexGrow: 1, flexShrink: 0, marginRight: 8, fontVariant: ['tabular-nums'] },
   rightLabel: { flexShrink: 1 },
   digits: { alignItems: 'center', justifyContent: 'center' },
 });

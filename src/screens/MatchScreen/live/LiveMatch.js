@@ -7,6 +7,7 @@ import { ClockButton } from '../../../components/ClockButton';
 import { getClockColors } from '../../../components/clockColors';
 import { Screen } from '../../../components/Screen';
 import { WakeLock } from '../../../components/WakeLock';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { joinParts } from '../../../i18n/formatting';
 import { describeFormat } from '../../../i18n/periodText';
 import { getDisplayedTeams } from '../../../match/teams';
@@ -21,12 +22,13 @@ import { TeamPanel } from './TeamPanel';
 export function LiveMatch({ match, onLock }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow, isShort } = useWindowClass();
   const { statusBarStyle, ...panelColors } = getClockColors(match.state, colors);
 
   const clockPanel = (
     <AppBar
       title={joinParts([
-        t(`variants.${match.variant}`),
+        !isNarrow && t(`variants.${match.variant}`),
         describeFormat(match).replaceAll(' ', '\u00a0'),
       ])}
       titleVariant="labelLarge"
@@ -44,7 +46,7 @@ export function LiveMatch({ match, onLock }) {
       footer={
         <>
           <ActionRow match={match} />
-          <ClockButton match={match} size="hero" namesPeriod />
+          <ClockButton match={match} size={isShort ? 'large' : 'hero'} namesPeriod />
         </>
       }
     >

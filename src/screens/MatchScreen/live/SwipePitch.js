@@ -21,7 +21,32 @@ import { useShot } from './useShot';
 
 // The size on a typical phone, used until the first layout.
 const INITIAL_SIZE = { width: 178, height: 200 };
-const MIN_HEIGHT_FOR_CHEVRON = 96;
+const MIN_HEIGHT_FOR_PROMPT = 80;
+
+/** The chevron above the ball, and until the first goal the hint above that. */
+function SwipePrompt({ geometry, showsHint }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const chevronPosition = getChevronPosition(geometry);
+  return (
+    <>
+      <View style={chevronPosition}>
+        <SwipeChevron width={geometry.ballRadius} />
+      </View>
+      {showsHint && (
+        <View style={[styles.hintArea, { height: chevronPosition.top - 5 }]}>
+          <Text
+            variant="labelSmall"
+            allowFontScaling={false}
+            style={[styles.hint, { color: colors.onAccent, backgroundColor: colors.accent }]}
+          >
+            {t('live.swipeHint')}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
 
 /** A team's ball and goal. The swipe may start anywhere on the pitch, so a thumb need not aim. */
 export const SwipePitch = memo(function SwipePitch({ testID, label, variant, showsHint, onGoal }) {
@@ -67,31 +92,9 @@ export const SwipePitch = memo(function SwipePitch({ testID, label, variant, sho
           <Animated.View style={[getGoalPosition(geometry), styles.net, netStyle]}>
             <Goal geometry={geometry} />
           </Animated.View>
-          {size.height >= MIN_HEIGHT_FOR_CHEVRON && (
-            <Animated.View style={[getChevronPosition(geometry), promptStyle]}>
-              <SwipeChevron width={ballRadius} />
-            </Animated.View>
-          )}
-          {showsHint && (
-            <Animated.View
-              style={[
-                styles.hintRow,
-                {
-                  bottom:
-                    size.height -
-                    geometry.ballY +
-                    ballRadius * (size.height >= MIN_HEIGHT_FOR_CHEVRON ? 1.95 : 1.1),
-                },
-                promptStyle,
-              ]}
-            >
-              <Text
-                variant="labelSmall"
-                allowFontScaling={false}
-                style={[styles.hint, { color: colors.onAccent, backgroundColor: colors.accent }]}
-              >
-                {t('live.swipeHint')}
-              </Text>
+          {size.height >= MIN_HEIGHT_FOR_PROMPT && (
+            <Animated.View style={[styles.drawing, promptStyle]}>
+              <SwipePrompt geometry={geometry} showsHint={showsHint} />
             </Animated.View>
           )}
           <Animated.View style={[styles.celebration, { top: goalLineY }, celebrationStyle]}>
@@ -112,7 +115,7 @@ const styles = StyleSheet.create({
   pitch: { flex: 1, overflow: 'hidden' },
   drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   net: { transformOrigin: 'bottom' },
-  hintRow: { position: 'absolute', left: 4, right: 4, alignItems: 'center' },
+  hintArea: { alignItems: 'center', justifyContent: 'flex-end' },
   hint: {
     paddingHorizontal: 10,
     paddingVertical: 4,

@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { playGoalHaptic } from '../../../components/haptics';
 import { ScoreStepper } from '../../../components/ScoreStepper';
 import { TeamLabel } from '../../../components/TeamLabel';
-import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { useMatchCommand } from '../../../hooks/useMatchCommand';
 import { getTeamName } from '../../../match/teams';
 import { goalScored } from '../../../redux/matchCommands';
@@ -17,15 +17,39 @@ import { SwipePitch } from './SwipePitch';
 
 const LONG_NAME_LENGTH = 14;
 
+/** Both panels take their layout from the longer name, so that their scores and pitches stay level. */
+function getLayout(match, { isNarrow, isShort, isTablet }) {
+  const hasLongName = Math.max(match.homeName.length, match.awayName.length) > LONG_NAME_LENGTH;
+  if (isTablet) {
+    return {
+      variant: hasLongName ? 'titleMedium' : 'titleLarge',
+      lineCount: 2,
+      nameHeight: 60,
+      scoreSize: 120,
+    };
+  }
+  if (isShort) {
+    return {
+      variant: hasLongName ? 'labelSmall' : 'titleSmall',
+      lineCount: 1,
+      nameHeight: 28,
+      scoreSize: 46,
+    };
+  }
+  const scoreSize = isNarrow ? 46 : 66;
+  return hasLongName
+    ? { variant: 'labelSmall', lineCount: 2, nameHeight: 46, scoreSize }
+    : { variant: 'titleMedium', lineCount: 1, nameHeight: 34, scoreSize };
+}
+
 export function TeamPanel({ match, team }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow, isShort } = useIsCompact();
+  const windowClass = useWindowClass();
   const dispatch = useDispatch();
   const dispatchCommand = useMatchCommand(match.id);
   const hasSeenSwipeHint = useSelector((state) => selectSettings(state).hasSeenSwipeHint);
-  // Both panels use one name layout, so that their scores and pitches stay level.
-  const hasLongName = Math.max(match.homeName.length, match.awayName.length) > LONG_NAME_LENGTH;
+  const { variant, lineCount, nameHeight, scoreSize } = getLayout(match, windowClass);
 
   const scoreGoal = useCallback(() => {
     dispatchCommand(goalScored, { team });
@@ -38,13 +62,13 @@ export function TeamPanel({ match, team }) {
       <TeamLabel
         match={match}
         team={team}
-        variant={hasLongName ? 'labelSmall' : 'titleMedium'}
-        numberOfLines={hasLongName ? 2 : 1}
-        style={[styles.name, { height: hasLongName ? 44 : 34 }]}
+        variant={variant}
+        numberOfLines={lineCount}
+        style={[styles.name, { height: nameHeight }]}
         {...limitedTextScale}
       />
-      <View style={[styles.score, isNarrow && styles.narrowScore]}>
-        <ScoreStepper match={match} team={team} size={isNarrow || isShort ? 48 : 66} />
+      <View style={[styles.score, windowClass.isNarrow && styles.narrowScore]}>
+        <ScoreStepper match={match} team={team} size={scoreSize} />
       </View>
       <SwipePitch
         testID={`${team}-ball`}

@@ -4,7 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { Numerals } from '../../../components/Numerals';
 import { ScrollingPanel } from '../../../components/ScrollingPanel';
 import { ShirtIcon } from '../../../components/ShirtIcon';
-import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { formatScore } from '../../../i18n/formatting';
 import {
   describeConditions,
@@ -20,7 +20,7 @@ const MAX_BESIDE_NAME_LENGTH = 11;
 
 export function ResultPanel({ match }) {
   const { colors } = useTheme();
-  const { isNarrow } = useIsCompact();
+  const { isNarrow } = useWindowClass();
   const scoreText = formatScore(getScore(match));
   const shootOutText = describeShootOutResult(match);
   const areNamesBeside =
@@ -31,7 +31,7 @@ export function ResultPanel({ match }) {
   function renderName(team, style) {
     return (
       <Text
-        variant="titleMedium"
+        variant={isNarrow ? 'titleSmall' : 'titleMedium'}
         style={[styles.centered, { color: colors.onAppBar }, style]}
         {...limitedTextScale}
       >
@@ -98,8 +98,8 @@ const styles = StyleSheet.create({
   scoreRow: { minHeight: 72, flexDirection: 'row', alignItems: 'center', gap: 6 },
   score: { letterSpacing: 3 },
   team: { flex: 1, alignItems: 'center', gap: 4 },
-  nameRow: { flexDirection: 'row', gap: 24, marginTop: 4 },
-  halfName: { flex: 1 },
+  nameRow: { flexDirection: 'row', gap: 16, marginTop: 4 },
+  halfName: { flex: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   shootOut: { marginTop: 4 },
   conditions: { marginTop: 12 },

@@ -41,7 +41,7 @@ function EntryMark({ entry: { card, score } }) {
   }
   return (
     <View style={[styles.scorePill, { backgroundColor: colors.primary }]}>
-      <Numerals size={19} color={colors.onPrimary}>
+      <Numerals size={19} color={colors.onPrimary} allowFontScaling {...limitedTextScale}>
         {formatScore(score)}
       </Numerals>
     </View>
@@ -68,7 +68,11 @@ function EntryContent({ match, entry }) {
       </SecondaryText>
       <View style={[styles.side, direction]}>
         <EntryMark entry={entry} />
-        <Text variant="bodyMedium" style={[styles.detail, team === 'home' && styles.homeDetail]}>
+        <Text
+          variant="bodyMedium"
+          maxFontSizeMultiplier={1.6}
+          style={[styles.detail, team === 'home' && styles.homeDetail]}
+        >
           {getEntryDetail(entry)}
         </Text>
       </View>
