@@ -1,5 +1,6 @@
 const START_TIME = new Date('2027-01-10T14:51:36Z');
 const SWIPE_STEP_COUNT = 8;
+const FINGER_REST_MS = 200;
 // Longer than the interval in which the app takes a second tap for a double tap.
 const TAP_INTERVAL_MS = 450;
 
@@ -100,6 +101,8 @@ class Phone {
 
   async swipe(locator, movement) {
     await this.drag(locator, movement);
+    // Chromium takes the first tap after a fling for stopping it, so the finger rests before it lifts.
+    await this.page.waitForTimeout(FINGER_REST_MS);
     await this.sendTouch('touchEnd');
   }
 
