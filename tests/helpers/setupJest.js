@@ -1,3 +1,5 @@
+import { failOnConsoleOutput } from './failOnConsoleOutput';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -11,3 +13,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 // jest-expo's automatic mock of randomUUID returns undefined.
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+failOnConsoleOutput();
