@@ -6,6 +6,7 @@ const path = require('node:path');
 const { launchChromium } = require('../helpers/launchChromium');
 const { Phone } = require('../helpers/Phone');
 const { startPreviewServer } = require('../helpers/startPreviewServer');
+const { renderStrip } = require('./renderStrip');
 const { scaleText } = require('./scaleText');
 const { SceneDriver } = require('./SceneDriver');
 
@@ -77,7 +78,7 @@ async function captureScreenshots(namePattern) {
     .flatMap(([variantName, { sceneNames = Object.keys(SCENES) }]) =>
       sceneNames.map((sceneName) => `${variantName}/${sceneName}`),
     )
-    .filter((name) => namePattern.test(name));
+    .filter((name) => name.match(namePattern));
   const server = await startPreviewServer();
   const browser = await launchChromium();
 
@@ -93,9 +94,13 @@ async function captureScreenshots(namePattern) {
   }
   await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
 
+  if (namePattern === undefined) {
+    await renderStrip(browser, OUTPUT_DIRECTORY);
+  }
+
   await browser.close();
   server.close();
   console.log(`Ran ${names.length} scenes into ${path.relative(process.cwd(), OUTPUT_DIRECTORY)}/`);
 }
 
-captureScreenshots(new RegExp(process.argv[2] ?? ''));
+captureScreenshots(process.argv[2]);
