@@ -1,6 +1,7 @@
 // An optional sign, then digits with a point or a comma as the decimal separator.
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const MINUS_SIGNS = /[−–—]/;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 /** Parses a number as people type it (`17,5`, `−5`, `07`). Anything else gives NaN. */
 export function parseDecimal(text) {
@@ -27,7 +28,8 @@ export function cleanText(text) {
 }
 
 export function countCodePoints(text) {
-  return [...text].length;
+  // Spreading the text would allocate a string per character of every stored note at launch.
+  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
 }
 
 /** Returns a key that is equal for names that differ only in case or spacing. */

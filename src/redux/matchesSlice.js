@@ -22,6 +22,21 @@ function updateMatches(matches, updateMatch) {
   return updatedMatches.some((match, index) => match !== matches[index]) ? updatedMatches : matches;
 }
 
+/** Like `updateMatches` for one match, without reading the matches after it. */
+function updateMatchById(matches, matchId, updateMatch) {
+  const index = matches.findIndex((match) => match.id === matchId);
+  if (index === -1) {
+    return matches;
+  }
+  const updatedMatch = updateMatch(matches[index]);
+  if (updatedMatch === matches[index]) {
+    return matches;
+  }
+  const updatedMatches = matches.slice();
+  updatedMatches[index] = updatedMatch;
+  return updatedMatches;
+}
+
 function addMatches(matches, newMatches) {
   const existingIds = new Set(matches.map((match) => match.id));
   const addedMatches = newMatches.filter((match) => !existingIds.has(match.id));
@@ -35,10 +50,8 @@ function addMatches(matches, newMatches) {
 export function matchesReducer(matches = [], { type, payload }) {
   const applyRule = RULES_BY_ACTION_TYPE.get(type);
   if (applyRule) {
-    return updateMatches(matches, (match) =>
-      match.id === payload.matchId
-        ? applyRule(synchronizeClock(match, payload.nowMs), payload)
-        : match,
+    return updateMatchById(matches, payload.matchId, (match) =>
+      applyRule(synchronizeClock(match, payload.nowMs), payload),
     );
   }
   switch (type) {
@@ -63,16 +76,17 @@ export function selectMatchById(state, matchId) {
   return state.matches.find((match) => match.id === matchId);
 }
 
-export const selectUnfinishedMatches = createSelector([selectMatches], (matches) =>
-  matches.filter((match) => !isFinished(match)),
+/** Returns the matches that can have alerts: a finished one can while one of its timers is set. */
+export const selectAlertingMatches = createSelector([selectMatches], (matches) =>
+  matches.filter(
+    (match) => !isFinished(match) || match.cornerEndsAtMs !== null || isAttemptTimerSet(match),
+  ),
 );
 
-/** Returns the matches that can have alerts: a finished one can while one of its timers is set. */
-export function selectAlertingMatches(state) {
-  return selectMatches(state).filter(
-    (match) => !isFinished(match) || match.cornerEndsAtMs !== null || isAttemptTimerSet(match),
-  );
-}
+// Derived from the alerting matches, so that a command reads all stored matches only once.
+export const selectUnfinishedMatches = createSelector([selectAlertingMatches], (matches) =>
+  matches.filter((match) => !isFinished(match)),
+);
 
 export function selectHasRunningMatch(state) {
   return selectUnfinishedMatches(state).some(isRunning);
