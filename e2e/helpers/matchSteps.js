@@ -34,6 +34,8 @@ async function finishPeriod(phone, expectedTitle) {
   await playUntil(phone, '00:00');
   await phone.page.getByText(expectedTitle, { exact: true }).waitFor();
   await phone.tap('OK');
+  // The app ignores Start for a second after time runs out, in case it was meant as Pause.
+  await phone.advanceTime(1000);
 }
 
 /** Asserts the text of `testId`, waiting for it to appear first. */

@@ -3,10 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useMatchCommand } from '../hooks/useMatchCommand';
 import { getPeriodText } from '../i18n/periodText';
-import { isRunning } from '../match/clock';
+import { getPeriodMs, isRunning } from '../match/clock';
 import { clockPaused, clockStarted } from '../redux/matchCommands';
 import { playTapHaptic } from './haptics';
 import { PillButton } from './PillButton';
+
+const LATE_PAUSE_MS = 1000;
+
+/** Returns whether Pause turned into Start so recently that a tap was still meant as Pause. */
+function hasJustRunOut(match, nowMs) {
+  const hasRunOut = match.state === 'break' && match.periodElapsedMs === getPeriodMs(match);
+  return hasRunOut && Math.abs(nowMs - match.stoppedAtMs) < LATE_PAUSE_MS;
+}
 
 function getLabel(t, match, namesPeriod) {
   if (match.state === 'running') {
@@ -24,8 +32,10 @@ export function ClockButton({ match, namesPeriod = false, ...buttonProps }) {
   const { t } = useTranslation();
   const dispatchCommand = useMatchCommand(match.id);
   const toggleClock = useDoubleTapGuard(() => {
-    dispatchCommand(isRunning(match) ? clockPaused : clockStarted);
-    playTapHaptic();
+    if (!hasJustRunOut(match, Date.now())) {
+      dispatchCommand(isRunning(match) ? clockPaused : clockStarted);
+      playTapHaptic();
+    }
   });
 
   return (

@@ -203,6 +203,7 @@ describe('the strip', () => {
 
   test('ends a carried-over card at 13:45 of the next period', async () => {
     await launchAsSubscriber({ playedMinutes: 15, incidents: [buildCard(14.25, 'green', 7)] });
+    await advanceTime(1000);
     await press('Start 2nd quarter');
     await waitInBackground(74_000);
     expect(getActiveCardLabels()).toEqual(['Green card · #7 Northgate · 0:01 left']);

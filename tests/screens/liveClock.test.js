@@ -81,6 +81,7 @@ describe('clock states', () => {
 
   test('starts the next period from a break', async () => {
     await launchIntoLiveMatch({ playedMinutes: 15 });
+    await advanceTime(1000);
 
     await press('Start 2nd quarter');
     await advanceTime(2000);
