@@ -9,18 +9,10 @@ import { chooseMenuItem, getControl, press, queryControl } from '../helpers/user
 
 const mockWakeLocks = new Set();
 
-jest.mock('expo-keep-awake', () => {
-  const { useEffect, useId } = require('react');
-  return {
-    useKeepAwake() {
-      const lockId = useId();
-      useEffect(() => {
-        mockWakeLocks.add(lockId);
-        return () => mockWakeLocks.delete(lockId);
-      }, [lockId]);
-    },
-  };
-});
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => mockWakeLocks.add(tag),
+  deactivateKeepAwake: async (tag) => mockWakeLocks.delete(tag),
+}));
 
 describe('touch lock', () => {
   async function launchLocked(options) {
