@@ -6,6 +6,7 @@ import { createFakeBrowser } from './browser.fake';
 import { createFakeCompanion } from './companion.fake';
 import { createFakeConnectivity } from './connectivity.fake';
 import { createFakeFilePicker } from './filePicker.fake';
+import { createFakeScreenReader } from './screenReader.fake';
 import { createFakeSharing } from './sharing.fake';
 import { createFakeStorage, createMemoryStorage } from './storage.fake';
 import { createFakeSystemUi } from './systemUi.fake';
@@ -21,6 +22,7 @@ export function createFakeServices(storage = createMemoryStorage()) {
     companion: createFakeCompanion(),
     connectivity: createFakeConnectivity(),
     filePicker: createFakeFilePicker(),
+    screenReader: createFakeScreenReader(),
     sharing: createFakeSharing(),
     storage: createFakeStorage(storage),
     systemUi: createFakeSystemUi(),

@@ -119,7 +119,7 @@ module.exports = {
   },
   async 'event-log'(app) {
     await app.openRunningMatch();
-    await app.page.getByTestId('home-score').locator('..').getByRole('button').first().tap();
+    await app.page.getByTestId('home-score').locator('../..').getByRole('button').first().tap();
     await app.tap('events.title');
   },
   async 'event-log-empty'(app) {

@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { dismissAlarms } from '../redux/alertThunks';
 import { selectBanners } from '../redux/bannersSlice';
 import { contentColumn, limitedTextScale, RADII, TOUCH_TARGET } from '../theme/metrics';
@@ -14,9 +14,7 @@ const ALARM_ICONS = { period_end: 'whistle', card_expiry: 'cards' };
 
 function BannerLine({ banner, color }) {
   const { title, body, alertType } = banner;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-  }, [title, body]);
+  useAnnouncement(`${title}. ${body}`);
 
   return (
     <View style={styles.line}>

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { limitedTextScale, RADII } from '../theme/metrics';
 
 export function FieldError({ text }) {
   const { colors } = useTheme();
+  useAnnouncement(text);
   if (!text) {
     return null;
   }
   return (
-    <Text role="alert" aria-live="polite" variant="bodySmall" style={{ color: colors.error }}>
+    <Text role="alert" variant="bodySmall" style={{ color: colors.error }}>
       {text}
     </Text>
   );

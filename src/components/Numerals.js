@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { TYPEFACES } from '../theme/fonts';
@@ -11,25 +12,26 @@ const BOTTOM_SPACE_RATIO = 0.14;
 /** Scoreboard digits. `isTrimmed` takes the line's empty space out of the layout. */
 export function Numerals({ size, color, isTrimmed = false, style, ...textProps }) {
   const { colors } = useTheme();
-  return (
+  const lineHeight = Math.round(size * LINE_HEIGHT_RATIO);
+  const text = (
     <Text
       allowFontScaling={false}
       style={[
         TYPEFACES.numerals,
-        {
-          fontSize: size,
-          lineHeight: Math.round(size * LINE_HEIGHT_RATIO),
-          color: color ?? colors.text,
-        },
-        isTrimmed && {
-          marginTop: -size * TOP_SPACE_RATIO,
-          marginBottom: -size * BOTTOM_SPACE_RATIO,
-        },
-        // The trimmed line overlaps its neighbours, which must stay tappable.
-        isTrimmed && { pointerEvents: 'none' },
+        { fontSize: size, lineHeight, color: color ?? colors.text },
         style,
       ]}
       {...textProps}
     />
   );
+  if (!isTrimmed) {
+    return text;
+  }
+  // A trimmed line overlaps its neighbours, and on Android only a View lets their taps through.
+  const margins = { marginTop: -size * TOP_SPACE_RATIO, marginBottom: -size * BOTTOM_SPACE_RATIO };
+  return <View style={[styles.inert, margins]}>{text}</View>;
 }
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
+});

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { List, Modal, Portal, useTheme } from 'react-native-paper';
+import { List, useTheme } from 'react-native-paper';
 
 import { MAX_CONTENT_WIDTH, RADII } from '../theme/metrics';
 import { AppBarAction } from './AppBar';
+import { Overlay } from './Overlay';
 
 // Paper's Menu closes itself when it is opened within 250 ms of mounting, and its titles cannot
-// wrap, so this is a Modal of list rows in the app bar's corner.
+// wrap, so this is an overlay of list rows in the app bar's corner.
 function MenuPopup({ items, onClose }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const columnMargin = Math.max(useWindowDimensions().width - MAX_CONTENT_WIDTH, 0) / 2;
 
@@ -39,19 +39,15 @@ function MenuPopup({ items, onClose }) {
   }
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={[styles.wrapper, { paddingRight: columnMargin + 8 }]}
-        contentContainerStyle={[styles.surface, { backgroundColor: colors.raisedSurface }]}
-      >
-        <ScrollView role="menu" style={styles.list} contentContainerStyle={styles.listContent}>
-          {items.map(renderItem)}
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <Overlay
+      onDismiss={onClose}
+      style={[styles.wrapper, { paddingRight: columnMargin + 8 }]}
+      surfaceStyle={styles.surface}
+    >
+      <ScrollView role="menu" style={styles.list} contentContainerStyle={styles.listContent}>
+        {items.map(renderItem)}
+      </ScrollView>
+    </Overlay>
   );
 }
 
@@ -73,7 +69,7 @@ export function OverflowMenu({ items }) {
 
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'flex-end', justifyContent: 'flex-start', paddingVertical: 6 },
-  surface: { width: 288, maxHeight: '100%', borderRadius: RADII.surface },
+  surface: { width: 288, borderRadius: RADII.surface },
   list: { flexGrow: 0, borderRadius: RADII.surface },
   listContent: { paddingVertical: 6 },
   item: { minHeight: 52, justifyContent: 'center', paddingVertical: 4, paddingRight: 12 },

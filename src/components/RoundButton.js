@@ -4,7 +4,7 @@ import { Icon, TouchableRipple, useTheme } from 'react-native-paper';
 import { DISABLED_OPACITY, TOUCH_TARGET } from '../theme/metrics';
 
 /** A 48 dp icon button. It is tonal unless `color` is given, which leaves it without a background. */
-export function RoundButton({ icon, label, onPress, color, disabled = false }) {
+export function RoundButton({ icon, label, onPress, color, disabled = false, ...touchableProps }) {
   const { colors } = useTheme();
   return (
     <TouchableRipple
@@ -18,6 +18,7 @@ export function RoundButton({ icon, label, onPress, color, disabled = false }) {
         !color && { backgroundColor: colors.tonal },
         disabled && styles.disabled,
       ]}
+      {...touchableProps}
     >
       <Icon source={icon} size={24} color={color ?? colors.onTonal} />
     </TouchableRipple>

@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { selectStorageStatus } from '../redux/storageSlice';
 import { contentColumn, GUTTER } from '../theme/metrics';
 import { Notice } from './Notice';
+import { OverlayHost } from './Overlay';
 
 function NotSavedNotice() {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function Screen({ header, footer, statusBarStyle = 'light', children }) {
   const backgroundColor = colors.background;
 
   return (
-    <Portal.Host>
+    <OverlayHost>
       <View style={[styles.fill, { backgroundColor }]}>
         {isFocused && <StatusBar style={statusBarStyle} />}
         {header}
@@ -50,7 +51,7 @@ export function Screen({ header, footer, statusBarStyle = 'light', children }) {
           </KeyboardStickyView>
         )}
       </View>
-    </Portal.Host>
+    </OverlayHost>
   );
 }
 

@@ -16,17 +16,13 @@ export function Stepper({ label, value, text, range, onChange, ...frameProps }) 
 
   return (
     <FieldFrame label={label} {...frameProps}>
-      <Text
-        variant="titleMedium"
-        aria-label={`${label}: ${text}`}
-        aria-live="polite"
-        style={styles.value}
-      >
+      <Text variant="titleMedium" aria-label={`${label}: ${text}`} style={styles.value}>
         {text}
       </Text>
       <RoundButton
         icon="minus"
         label={t('stepper.decrease', { label })}
+        aria-valuetext={text}
         color={colors.primary}
         disabled={value <= range.min}
         onPress={() => stepBy(-1)}
@@ -34,6 +30,7 @@ export function Stepper({ label, value, text, range, onChange, ...frameProps }) 
       <RoundButton
         icon="plus"
         label={t('stepper.increase', { label })}
+        aria-valuetext={text}
         color={colors.primary}
         disabled={value >= range.max}
         onPress={() => stepBy(1)}

@@ -1,28 +1,25 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { GUTTER, MAX_CONTENT_WIDTH, RADII } from '../theme/metrics';
 
 // Clears the main button at the bottom of every screen, and stays below Live match's cards.
 const BOTTOM_CLEARANCE = 79;
 
-function displayToast(type, text) {
-  Toast.show({ type, text1: text });
-  AccessibilityInfo.announceForAccessibility(text);
-}
-
 export function showToast(text) {
-  displayToast('info', text);
+  Toast.show({ type: 'info', text1: text });
 }
 
 export function showErrorToast(text) {
-  displayToast('error', text);
+  Toast.show({ type: 'error', text1: text });
 }
 
 function ToastMessage({ icon, text, isVisible }) {
   const { colors } = useTheme();
+  useAnnouncement(isVisible && text);
   return (
     <View
       aria-hidden={!isVisible}

@@ -8,6 +8,7 @@ import { createBrowser } from './browser';
 import { createCompanion } from './companion';
 import { createConnectivity } from './connectivity';
 import { createFilePicker } from './filePicker';
+import { createScreenReader } from './screenReader';
 import { createSharing } from './sharing';
 import { createSystemUi } from './systemUi';
 
@@ -22,6 +23,7 @@ export function createDeviceServices() {
     companion: createCompanion(),
     connectivity: createConnectivity(),
     filePicker: createFilePicker(),
+    screenReader: createScreenReader(),
     sharing: createSharing(),
     storage: AsyncStorage,
     systemUi: createSystemUi(),

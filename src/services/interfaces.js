@@ -11,6 +11,7 @@
  * @property {Companion} companion
  * @property {Connectivity} connectivity
  * @property {FilePicker} filePicker
+ * @property {ScreenReader} screenReader
  * @property {Sharing} sharing
  * @property {Storage} storage
  * @property {SystemUi} systemUi
@@ -153,6 +154,11 @@
  * @typedef {object} FilePicker
  * @property {() => Promise<{ sizeBytes: number, readText: () => Promise<string> } | null>} pickFile
  *   Null when the user cancels. `readText` decodes UTF-8.
+ */
+
+/**
+ * @typedef {object} ScreenReader
+ * @property {(text: string) => void} announce Speaks `text` after any announcement in progress.
  */
 
 /**

@@ -74,6 +74,7 @@ describe('editing', () => {
     await press('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+    await press('Cancel');
     expect(getEventLabels()).toContain(GOAL);
   });
 

@@ -22,13 +22,18 @@ describe.each(['<b>A&B</b>', 'A$&B', '{{count}}', '{{awayName}}', '{{score}}', '
       expect(screen.getByText(`${text} v Northgate`)).toBeOnTheScreen();
     });
 
-    test('in the summary and the delete confirmation', async () => {
+    test('in the summary', async () => {
+      await launchIntoMatch({ details });
+
+      expect(screen.getByLabelText(`${text} 0–0 Northgate`)).toBeOnTheScreen();
+      expect(screen.getByText(` · ${text} · Outdoor`, { exact: false })).toBeOnTheScreen();
+    });
+
+    test('in the delete confirmation', async () => {
       await launchIntoMatch({ details });
 
       await chooseMenuItem('Delete match');
 
-      expect(screen.getByLabelText(`${text} 0–0 Northgate`)).toBeOnTheScreen();
-      expect(screen.getByText(` · ${text} · Outdoor`, { exact: false })).toBeOnTheScreen();
       expect(
         screen.getByText(`${text} v Northgate will be deleted`, { exact: false }),
       ).toBeOnTheScreen();

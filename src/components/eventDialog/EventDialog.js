@@ -10,8 +10,9 @@ import { findEvent } from '../../match/events';
 import { getCancelledEventIds } from '../../match/score';
 import { eventDeleted } from '../../redux/matchCommands';
 import { selectIsSubscriber } from '../../redux/sessionSlice';
+import { DialogFrame } from '../AppDialog';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { EditEventDialog } from './EditEventDialog';
+import { EventForm } from './EventForm';
 
 function ReadOnlyCardDialog({ onClose }) {
   const { t } = useTranslation();
@@ -61,11 +62,13 @@ export function EventDialog({ match, eventId, onClose }) {
     return <DeleteEventDialog match={match} entry={entry} onClose={onClose} />;
   }
   return (
-    <EditEventDialog
-      match={match}
-      entry={entry}
-      onDelete={() => setIsDeleting(true)}
-      onClose={onClose}
-    />
+    <DialogFrame onDismiss={onClose}>
+      <EventForm
+        match={match}
+        entry={entry}
+        onDelete={() => setIsDeleting(true)}
+        onClose={onClose}
+      />
+    </DialogFrame>
   );
 }

@@ -6,6 +6,7 @@ import { CardIcon } from '../../components/CardIcon';
 import { FieldError } from '../../components/FieldFrame';
 import { Numerals } from '../../components/Numerals';
 import { SecondaryText } from '../../components/SecondaryText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { formatMatchMinute } from '../../i18n/formatting';
 import { getPlayerCards } from '../../match/cards';
@@ -14,20 +15,22 @@ import { parseDecimal, parseOptional } from '../../match/textInput';
 
 function EarlierCards({ match, cards }) {
   const { t } = useTranslation();
+  const earlierCards = cards.map(({ id, colour, eventId }) => {
+    const minute = formatMatchMinute(findEvent(match, eventId).matchMinute);
+    return { id, colour, minute, sentence: t(`cards.earlier.${colour}`, { minute }) };
+  });
+  useAnnouncement(earlierCards.map(({ sentence }) => sentence).join('. '));
+
   return (
-    <View aria-live="polite" style={styles.earlierCards}>
-      {cards.map((card) => {
-        const minute = formatMatchMinute(findEvent(match, card.eventId).matchMinute);
-        const sentence = t(`cards.earlier.${card.colour}`, { minute });
-        return (
-          <View key={card.id} accessible aria-label={sentence} style={styles.earlierCard}>
-            <CardIcon colour={card.colour} size={15} />
-            <SecondaryText style={styles.earlierText}>
-              {cards.length === 1 ? sentence : minute}
-            </SecondaryText>
-          </View>
-        );
-      })}
+    <View style={styles.earlierCards}>
+      {earlierCards.map(({ id, colour, minute, sentence }) => (
+        <View key={id} accessible aria-label={sentence} style={styles.earlierCard}>
+          <CardIcon colour={colour} size={15} />
+          <SecondaryText style={styles.earlierText}>
+            {cards.length === 1 ? sentence : minute}
+          </SecondaryText>
+        </View>
+      ))}
     </View>
   );
 }
@@ -57,7 +60,6 @@ export function PlayerLine({ match, form }) {
       ) : (
         <Numerals
           testID="player-number"
-          aria-live="polite"
           size={50}
           isTrimmed
           color={playerNumber === null ? colors.outline : colors.text}

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { useServices } from '../../hooks/useServices';
 import { describeResult } from '../../i18n/matchText';
 import { TEAMS } from '../../match/constants';
 import { getScore } from '../../match/score';
@@ -10,6 +10,7 @@ import { getTeamName } from '../../match/teams';
 /** Tells a screen reader of each change of the score, whether it came from the phone or the watch. */
 export function useGoalAnnouncements(match) {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
   const previousScore = useRef(null);
 
   useEffect(() => {
@@ -25,8 +26,8 @@ export function useGoalAnnouncements(match) {
     }
     const result = describeResult(match);
     const isGoal = score[team] > previous[team];
-    AccessibilityInfo.announceForAccessibility(
+    screenReader.announce(
       isGoal ? t('live.goalAnnouncement', { team: getTeamName(match, team), result }) : result,
     );
-  }, [match, t]);
+  }, [match, screenReader, t]);
 }

@@ -4,6 +4,7 @@ import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-
 
 import { Numerals } from '../../components/Numerals';
 import { SecondaryText } from '../../components/SecondaryText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { limitedTextScale, RADII } from '../../theme/metrics';
 
 const PLAN_HEIGHT = 100;
@@ -92,10 +93,10 @@ export function PlansLoading() {
 export function StatusCard({ icon, title, body, isPositive = false }) {
   const { colors } = useTheme();
   const color = isPositive ? colors.onSuccessTonal : colors.onWarningTonal;
+  useAnnouncement(title);
   return (
     <View
       accessible
-      aria-live="polite"
       style={[
         styles.status,
         { backgroundColor: isPositive ? colors.successTonal : colors.warningTonal },

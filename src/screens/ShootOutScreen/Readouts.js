@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { Numerals } from '../../components/Numerals';
 import { ShirtIcon } from '../../components/ShirtIcon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { formatCountdown, formatScore } from '../../i18n/formatting';
@@ -26,9 +26,7 @@ function Readout({ match, team, title, caption, children }) {
   const { colors } = useTheme();
   const size = useNumeralSize();
   const { isShort } = useWindowClass();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${caption}`);
-  }, [title, caption]);
+  useAnnouncement(`${title}. ${caption}`);
 
   return (
     <View style={styles.readout}>

@@ -7,6 +7,7 @@ import { AppDialog } from '../../../components/AppDialog';
 import { Numerals } from '../../../components/Numerals';
 import { PillButton } from '../../../components/PillButton';
 import { SecondaryText } from '../../../components/SecondaryText';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useMatchCommand } from '../../../hooks/useMatchCommand';
 import { useNow } from '../../../hooks/useNow';
 import { formatAdjustment, formatClock, formatMinutes } from '../../../i18n/formatting';
@@ -23,6 +24,9 @@ function AdjustedReading({ match, adjustmentMs }) {
   const { colors } = useTheme();
   const nowMs = useNow(getPeriodEndsAtMs(match));
   const remainingMs = getRemainingMs(match, nowMs) - clampAdjustmentMs(match, adjustmentMs, nowMs);
+  const adjustmentText =
+    adjustmentMs !== 0 && t('events.playingTime', { adjustment: formatAdjustment(adjustmentMs) });
+  useAnnouncement(adjustmentText);
 
   // A dialog is a live region on Android, so the ticking digits are hidden from screen readers.
   return (
@@ -32,10 +36,8 @@ function AdjustedReading({ match, adjustmentMs }) {
           {formatClock(remainingMs)}
         </Numerals>
       </View>
-      <SecondaryText variant="labelMedium" aria-live="polite" style={styles.centered}>
-        {adjustmentMs === 0
-          ? t('adjust.unchanged')
-          : t('events.playingTime', { adjustment: formatAdjustment(adjustmentMs) })}
+      <SecondaryText variant="labelMedium" style={styles.centered}>
+        {adjustmentText || t('adjust.unchanged')}
       </SecondaryText>
     </View>
   );

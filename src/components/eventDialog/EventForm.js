@@ -9,7 +9,7 @@ import { getEntryTitle } from '../../i18n/eventText';
 import { getEditableMinuteRange } from '../../match/eventEditing';
 import { createEventFormSchema, toEventFields } from '../../match/eventForm';
 import { eventEdited } from '../../redux/matchCommands';
-import { AppDialog } from '../AppDialog';
+import { DialogBody } from '../AppDialog';
 import { FieldError } from '../FieldFrame';
 import { PillButton } from '../PillButton';
 import { RoundButton } from '../RoundButton';
@@ -18,7 +18,8 @@ import { CardDurationStepper } from '../Stepper';
 import { TeamLabel } from '../TeamLabel';
 import { TextField } from '../TextField';
 
-export function EditEventDialog({ match, entry, onDelete, onClose }) {
+/** The body of the dialog that edits an event. */
+export function EventForm({ match, entry, onDelete, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatchCommand = useMatchCommand(match.id);
@@ -46,9 +47,8 @@ export function EditEventDialog({ match, entry, onDelete, onClose }) {
   };
 
   return (
-    <AppDialog
+    <DialogBody
       title={getEntryTitle(match, entry)}
-      onDismiss={onClose}
       titleAction={
         <RoundButton
           icon="delete-outline"
@@ -77,7 +77,7 @@ export function EditEventDialog({ match, entry, onDelete, onClose }) {
         <CardDurationStepper form={form} surfaceColor={colors.raisedSurface} />
       )}
       {card && <SecondaryText>{t('events.staffHint')}</SecondaryText>}
-    </AppDialog>
+    </DialogBody>
   );
 }
 

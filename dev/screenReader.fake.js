@@ -1,0 +1,9 @@
+export function createFakeScreenReader() {
+  const announcements = [];
+  return {
+    announcements,
+    announce(text) {
+      announcements.push(text);
+    },
+  };
+}
