@@ -46,13 +46,13 @@ export function AlarmBanner() {
   const backgroundColor = hasAlarm ? colors.alarmBanner : colors.inverseSurface;
   const color = hasAlarm ? colors.onAlarmBanner : colors.onInverseSurface;
   const hiddenCount = banners.length - MAX_VISIBLE_BANNERS;
-  const dismiss = () => dispatch(dismissAlarms());
+  const dismissBanners = () => dispatch(dismissAlarms());
 
   return (
     <View style={[styles.host, { top: insets.top }]}>
       <Pressable
         accessible={false}
-        onPress={dismiss}
+        onPress={dismissBanners}
         style={[styles.banner, { backgroundColor, boxShadow: `0 3px 12px ${colors.backdrop}` }]}
       >
         <View role="alert" style={styles.lines}>
@@ -67,7 +67,7 @@ export function AlarmBanner() {
         </View>
         <Pressable
           role="button"
-          onPress={dismiss}
+          onPress={dismissBanners}
           style={({ pressed }) => [
             styles.button,
             { backgroundColor: color },

@@ -15,7 +15,7 @@ export function AppBarAction(props) {
   return <RoundButton color={use(ContentColorContext)} {...props} />;
 }
 
-export function BackAction() {
+function BackAction() {
   const { t } = useTranslation();
   return (
     <AppBarAction icon="arrow-left" label={t('common.back')} onPress={useNavigation().goBack} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 
@@ -5,7 +6,7 @@ import { SHIRT_COLORS } from '../theme/shirtColors';
 import { SHIRT_PATH } from '../theme/shirtShape';
 
 /** The outline keeps a white shirt visible on white, and a navy one on the dark theme. */
-export function ShirtIcon({ colour, size = 20, outlineColor }) {
+export const ShirtIcon = memo(function ShirtIcon({ colour, size = 20, outlineColor }) {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
@@ -18,4 +19,4 @@ export function ShirtIcon({ colour, size = 20, outlineColor }) {
       />
     </Svg>
   );
-}
+});

@@ -2,6 +2,7 @@ import { getPeriodEndsAtMs, getTotalPlayedMs, isRunning } from './clock';
 import { SECOND_MS } from './constants';
 import { isFinished } from './details';
 import { appendEvent, findEvent } from './events';
+import { isPlayerNumber } from './integrity/valueChecks';
 import { getMatchMinute, getPeriodOfMinute } from './matchMinute';
 import { clampToRange } from './numbers';
 
@@ -18,11 +19,12 @@ export function getDefaultCardSeconds(match, colour) {
 
 /**
  * Adds a card that is served from `nowMs`. `matchMinute` is a record only, and a `playerNumber` of
- * null means team staff.
+ * null means team staff. A number outside the limit changes nothing.
  */
 export function addCard(match, command) {
   const { cardId, eventId, team, colour, playerNumber, durationSeconds, nowMs } = command;
-  if (findEvent(match, eventId) || match.cards.some((card) => card.id === cardId)) {
+  const isDuplicate = findEvent(match, eventId) || match.cards.some((card) => card.id === cardId);
+  if (isDuplicate || !isPlayerNumber(playerNumber)) {
     return match;
   }
   const card = {

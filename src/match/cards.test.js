@@ -177,3 +177,7 @@ describe('several cards for one player', () => {
     ).toEqual([]);
   });
 });
+
+test('refuses a card for player number 100', () => {
+  expect(playMatch([[10, addDefaultCard, { playerNumber: 100 }]]).cards).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { findEvent, isPeriodEvent } from './events';
+import { isPlayerNumber } from './integrity/valueChecks';
 import { getMatchMinute, getPeriodMinuteRange, getPeriodOfMinute } from './matchMinute';
 import { isInRange } from './numbers';
 
@@ -27,11 +28,14 @@ function editCard(card, { playerNumber, durationSeconds }) {
 
 /**
  * Sets an event's minute, the `playerNumber` of a goal or card, and a card's `durationSeconds`. A
- * minute outside the editable range changes nothing.
+ * minute or number outside its range changes nothing.
  */
 export function editEvent(match, { eventId, matchMinute, playerNumber, durationSeconds, nowMs }) {
   const event = findEvent(match, eventId);
   if (!event || !isInRange(matchMinute, getEditableMinuteRange(match, event, nowMs))) {
+    return match;
+  }
+  if ((event.delta === 1 || event.type === 'card') && !isPlayerNumber(playerNumber)) {
     return match;
   }
   const movedEvent = moveEvent(match, event, matchMinute);

@@ -28,6 +28,10 @@ describe('a goal in minute 10, with the clock in minute 42', () => {
     });
   });
 
+  test('refuses player number 100', () => {
+    expect(editGoal({ playerNumber: 100 })).toBe(match);
+  });
+
   test('accepts the current minute', () => {
     expect(findEvent(editGoal({ matchMinute: 42 }), 'goal').matchMinute).toBe(42);
   });

@@ -5,7 +5,7 @@ import { VARIANT_RULES } from './variants';
 
 export const CORNER_WARNING_MS = 10 * SECOND_MS;
 
-export function getCornerMs(match) {
+function getCornerMs(match) {
   return VARIANT_RULES[match.variant].cornerSeconds * SECOND_MS;
 }
 

@@ -15,8 +15,8 @@ export class ErrorBoundary extends Component {
 
   render() {
     if (this.state.hasError) {
-      const recover = (initialMatchId) => this.setState({ hasError: false, initialMatchId });
-      return <CrashScreen onRecover={recover} />;
+      const resetError = (initialMatchId) => this.setState({ hasError: false, initialMatchId });
+      return <CrashScreen onRecover={resetError} />;
     }
     return this.props.children(this.state.initialMatchId);
   }

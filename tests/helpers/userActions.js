@@ -22,7 +22,7 @@ export async function typeText(label, text) {
   await advanceTime(0);
 }
 
-async function pan(testId, movement) {
+async function firePanGesture(testId, movement) {
   const event = { translationX: 0, translationY: 0, velocityY: 0, ...movement };
   await act(async () =>
     fireGestureHandler(getByGestureTestId(testId), [
@@ -36,11 +36,11 @@ async function pan(testId, movement) {
 }
 
 export function swipeBall(team, movement = { translationY: -130 }) {
-  return pan(`${team}-ball`, movement);
+  return firePanGesture(`${team}-ball`, movement);
 }
 
 export function swipeRow(matchId, translationX = -130) {
-  return pan(`swipe-${matchId}`, { translationX });
+  return firePanGesture(`swipe-${matchId}`, { translationX });
 }
 
 /** Opens the first match of the list. */

@@ -17,7 +17,7 @@ async function openPaywall(billingState) {
   return services;
 }
 
-async function purchase() {
+async function completePurchase() {
   await press('Purchase');
   await advanceTime(PURCHASE_DELAY_MS);
 }
@@ -100,7 +100,7 @@ describe('Purchase', () => {
     await launchIntoLiveMatch();
     await press('Add card');
 
-    await purchase();
+    await completePurchase();
 
     expect(screen.getByText('Pushback Pro is unlocked.')).toBeOnTheScreen();
     expect(isLocked('Add card')).toBe(false);
@@ -135,7 +135,7 @@ describe('Purchase', () => {
     const { billing } = await openPaywall();
     billing.failureCode = failureCode;
 
-    await purchase();
+    await completePurchase();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(getControl('Purchase')).toBeEnabled();

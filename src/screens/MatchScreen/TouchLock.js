@@ -34,7 +34,7 @@ function UnlockBar({ onUnlock }) {
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
   useBackInterception(playTapHaptic);
 
-  function unlock() {
+  function handleUnlock() {
     playTapHaptic();
     onUnlock();
   }
@@ -52,12 +52,12 @@ function UnlockBar({ onUnlock }) {
         delayLongPress={UNLOCK_HOLD_MS}
         onPressIn={() => progress.set(withTiming(1, FILL_TIMING))}
         onPressOut={() => progress.set(withTiming(0))}
-        onLongPress={unlock}
+        onLongPress={handleUnlock}
         style={[
           styles.bar,
           { height: isShort ? 112 : 128, backgroundColor: colors.inverseSurface },
         ]}
-        {...getActivationProps(t('live.unlock'), unlock)}
+        {...getActivationProps(t('live.unlock'), handleUnlock)}
       >
         <Animated.View style={[styles.fill, { backgroundColor: colors.outline }, fillStyle]} />
         <Icon source="lock" size={36} color={colors.onInverseSurface} />

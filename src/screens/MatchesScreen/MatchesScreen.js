@@ -111,7 +111,8 @@ export function MatchesScreen({ navigation }) {
         />
       );
     }
-    return <MatchList matches={listedMatches} />;
+    // A new list per query starts at the top, and renders only one screen of rows at first.
+    return <MatchList key={appliedQuery} matches={listedMatches} />;
   }
 
   return (

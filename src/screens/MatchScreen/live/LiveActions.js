@@ -20,13 +20,15 @@ function UndoAction({ match }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const canUndo = useSelector((state) => selectUndoableEvent(state, match.id) !== undefined);
-  const undo = useDoubleTapGuard(() => {
+  const handleUndo = useDoubleTapGuard(() => {
     const entry = dispatch(undoLastEvent(match.id));
     if (entry) {
       showToast(t('live.undone', { event: describeEntry(match, entry) }));
     }
   });
-  return <AppBarAction icon="undo" label={t('live.undo')} disabled={!canUndo} onPress={undo} />;
+  return (
+    <AppBarAction icon="undo" label={t('live.undo')} disabled={!canUndo} onPress={handleUndo} />
+  );
 }
 
 /** The app bar's buttons and overflow menu, with the dialogs that they open. */
