@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar } from './AppBar';
@@ -8,6 +9,12 @@ import { Screen } from './Screen';
 /** Shown when an old notification opens a match that has since been deleted. */
 export function MatchNotFound() {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+
+  // A match that the user has just deleted is missing while its screen slides away.
+  if (!isFocused) {
+    return <Screen header={<AppBar title="Pushback" />} />;
+  }
   return (
     <Screen header={<AppBar title="Pushback" />}>
       <MessageView

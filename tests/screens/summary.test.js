@@ -183,3 +183,13 @@ describe('sharing', () => {
     expect(sharePdf).toHaveBeenCalledTimes(2);
   });
 });
+
+test('keeps showing a penalty corner timer that outlasts the match', async () => {
+  await launchIntoMatch({ playedMinutes: 59.75 });
+  await press('Corner');
+
+  await advanceTime(20_000);
+
+  expect(getFinalScore()).toBe('0–0');
+  expect(screen.getByText('Corner 0:20')).toBeOnTheScreen();
+});

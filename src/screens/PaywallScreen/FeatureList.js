@@ -10,7 +10,7 @@ const FEATURES = [
   { name: 'cards', icon: 'cards' },
   { name: 'report', icon: 'file-document-outline' },
   { name: 'lockScreen', icon: 'cellphone-lock' },
-  ...(Platform.OS === 'ios' ? [{ name: 'watch', icon: 'watch' }] : []),
+  ...(Platform.OS === 'ios' && !Platform.isPad ? [{ name: 'watch', icon: 'watch' }] : []),
 ];
 
 export function FeatureList() {
