@@ -42,6 +42,15 @@ const BUSY_SCENE_NAMES = [
   'matches-delete-dialog',
 ];
 
+const TRANSLATED_SCENE_NAMES = [
+  'form',
+  'live-paused-mid-swipe',
+  'live-time-up',
+  'add-card',
+  'summary',
+  'paywall',
+];
+
 const CROWDED = { locale: 'de-DE', isCrowded: true, sceneNames: BUSY_SCENE_NAMES };
 const VARIANTS = {
   light: { colorScheme: 'light' },
@@ -49,6 +58,9 @@ const VARIANTS = {
   'german-320': { ...CROWDED, device: 'smallPhone' },
   'german-430': { ...CROWDED, device: 'largePhone', colorScheme: 'dark' },
   'german-tablet': { ...CROWDED, device: 'tablet' },
+  dutch: { locale: 'nl-NL', sceneNames: TRANSLATED_SCENE_NAMES },
+  french: { locale: 'fr-FR', sceneNames: TRANSLATED_SCENE_NAMES },
+  spanish: { locale: 'es-ES', sceneNames: TRANSLATED_SCENE_NAMES },
   'text-200': { textScale: 2, sceneNames: BUSY_SCENE_NAMES },
 };
 

@@ -78,6 +78,10 @@ module.exports = {
   'settings-icon-dialog': createSettingsScene('settings.appIcon'),
   'settings-test-alert': createSettingsScene('settings.testAlert'),
   'settings-import-dialog': (app) => importBackup(app, Infinity),
+  async 'settings-import-nothing-new'(app) {
+    await app.loadSamples();
+    await importBackup(app, Infinity);
+  },
   'settings-import-refused': (app) => importBackup(app, 500),
   about: createSettingsScene('about.title'),
 };

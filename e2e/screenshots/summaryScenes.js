@@ -29,6 +29,16 @@ module.exports = {
     await app.scrollTo('form.playingTime');
   },
   'summary-goalless-draw': (app) => app.openMatch({}),
+  async 'summary-corner-after-time'(app) {
+    await app.openMatch({ playedMinutes: 59.75, incidents: [{ minute: 12, team: 'home' }] });
+    await app.tap('live.corner');
+    await app.phone.advanceTime(16_000);
+  },
+  async 'summary-add-card'(app) {
+    await app.subscribe();
+    await app.openFinishedMatch();
+    await app.openMenuItem('cards.add');
+  },
   'summary-menu': createSummaryScene('common.moreOptions'),
   'summary-goal-after-time': createSummaryScene('summary.goalAfterTime'),
   'summary-correct-score': createSummaryScene('summary.correctScore'),

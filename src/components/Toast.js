@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { GUTTER, MAX_CONTENT_WIDTH, RADII } from '../theme/metrics';
+import { contentColumn, GUTTER, RADII } from '../theme/metrics';
 
-// Clears the main button at the bottom of every screen, and stays below Live match's cards.
-const BOTTOM_CLEARANCE = 79;
+// Clears the main button at the bottom of every screen, and Live match's row of actions.
+const BOTTOM_CLEARANCE = 135;
 
 export function showToast(text) {
   Toast.show({ type: 'info', text1: text });
@@ -21,14 +21,13 @@ function ToastMessage({ icon, text, isVisible }) {
   const { colors } = useTheme();
   useAnnouncement(isVisible && text);
   return (
-    <View
-      aria-hidden={!isVisible}
-      style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
-    >
-      <Icon source={icon} size={22} color={colors.onInverseSurface} />
-      <Text variant="titleSmall" style={[styles.text, { color: colors.onInverseSurface }]}>
-        {text}
-      </Text>
+    <View aria-hidden={!isVisible} style={styles.column}>
+      <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+        <Icon source={icon} size={22} color={colors.onInverseSurface} />
+        <Text variant="titleSmall" style={[styles.text, { color: colors.onInverseSurface }]}>
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -44,7 +43,7 @@ const TOAST_LAYOUTS = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  // A toast lies over Live match's buttons, whose taps it must not swallow.
+  // A toast can lie over the pitch, where it must not swallow the swipe of the next goal.
   return (
     <View style={styles.host}>
       <Toast
@@ -59,16 +58,14 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, pointerEvents: 'none', overflow: 'hidden' },
+  column: { ...contentColumn, paddingHorizontal: GUTTER, pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: MAX_CONTENT_WIDTH,
-    marginHorizontal: 2 * GUTTER,
     paddingHorizontal: 16,
     paddingVertical: 14,
     borderRadius: RADII.surface,
-    pointerEvents: 'none',
   },
   text: { flexShrink: 1 },
 });

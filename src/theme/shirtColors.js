@@ -9,7 +9,7 @@ export const SHIRT_COLORS = {
   green: '#1B7F4E',
   sky: '#62B8F0',
   blue: '#2462D9',
-  navy: '#16264A',
+  navy: '#1F3370',
   purple: '#6D3BB5',
   pink: '#F07DB0',
   black: '#15171C',

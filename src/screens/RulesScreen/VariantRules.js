@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   format: { flexGrow: 1 },
-  breaks: { flexShrink: 1, textAlign: 'right' },
+  breaks: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

@@ -8,7 +8,7 @@ import { useWindowClass } from '../../../hooks/useWindowClass';
 import { formatMatchMinute, formatStopwatch, joinParts } from '../../../i18n/formatting';
 import { getStageName } from '../../../i18n/periodText';
 import { getMatchMinute } from '../../../match/matchMinute';
-import { limitedTextScale, MAX_CONTENT_WIDTH } from '../../../theme/metrics';
+import { MAX_CONTENT_WIDTH } from '../../../theme/metrics';
 import { PeriodProgress } from './PeriodProgress';
 
 const SIDE_PADDING = 22;
@@ -56,7 +56,7 @@ export function ClockReadout({ match, color }) {
   const labelProps = {
     variant: isNarrow ? 'titleSmall' : 'titleMedium',
     numberOfLines: 1,
-    ...limitedTextScale,
+    maxFontSizeMultiplier: 1.15,
   };
 
   return (
