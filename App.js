@@ -1,3 +1,6 @@
+// Fast Refresh reruns effects, which stops the store, so an edit must remount the app.
+// @refresh reset
+
 import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
