@@ -1,3 +1,5 @@
+import { formatCountdown } from '../../i18n/formatting';
+
 /**
  * A timer that the system animates while the app is suspended, or a fixed reading.
  *
@@ -93,7 +95,5 @@ function createCountdown(startMs, endMs) {
 
 // The minutes have no leading zero, like those of an iOS system timer.
 function createFixedTimer(remainingMs) {
-  const totalSeconds = Math.ceil(remainingMs / 1000);
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return { mode: 'fixed', text: `${Math.floor(totalSeconds / 60)}:${seconds}` };
+  return { mode: 'fixed', text: formatCountdown(remainingMs) };
 }

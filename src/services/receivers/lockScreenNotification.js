@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo';
 
+import { formatScore } from '../../i18n/formatting';
 import { buildClockViews } from './clockView';
 import { PHASE_COLORS } from './phaseColors';
 
@@ -23,7 +24,7 @@ function buildStatus(state, nowMs) {
   const { current, expiresAtMs, expired } = buildClockViews(state, nowMs);
   return {
     channelName: state.labels.lockScreenChannel,
-    title: `${homeName} ${homeScore}–${awayScore} ${awayName}`,
+    title: `${homeName} ${formatScore({ home: homeScore, away: awayScore })} ${awayName}`,
     current: buildContent(current, state.labels),
     expiresAtMs,
     expired: expired && buildContent(expired, state.labels),
