@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useMatchCommand } from '../hooks/useMatchCommand';
 import { getPeriodText } from '../i18n/periodText';
-import { getPeriodMs, isRunning } from '../match/clock';
+import { hasPeriodRunOut, isRunning } from '../match/clock';
 import { clockPaused, clockStarted } from '../redux/matchCommands';
 import { playTapHaptic } from './haptics';
 import { PillButton } from './PillButton';
@@ -12,7 +12,7 @@ const LATE_PAUSE_MS = 1000;
 
 /** Returns whether Pause turned into Start so recently that a tap was still meant as Pause. */
 function hasJustRunOut(match, nowMs) {
-  const hasRunOut = match.state === 'break' && match.periodElapsedMs === getPeriodMs(match);
+  const hasRunOut = match.state === 'break' && hasPeriodRunOut(match);
   return hasRunOut && Math.abs(nowMs - match.stoppedAtMs) < LATE_PAUSE_MS;
 }
 

@@ -36,6 +36,11 @@ export function getPeriodEndsAtMs(match) {
   return isRunning(match) ? match.runningSince + getPeriodMs(match) - match.periodElapsedMs : null;
 }
 
+/** Returns whether a stopped clock's current period was played to its full length. */
+export function hasPeriodRunOut(match) {
+  return match.periodElapsedMs === getPeriodMs(match);
+}
+
 export function isLastPeriod(match) {
   return match.currentPeriod === match.periodCount;
 }

@@ -1,5 +1,5 @@
 import { clampCardStarts } from './cards';
-import { getElapsedMs, getPeriodMs, isPeriodInProgress, isRunning } from './clock';
+import { getElapsedMs, getPeriodMs, hasPeriodRunOut, isPeriodInProgress, isRunning } from './clock';
 import { SECOND_MS } from './constants';
 import { isFinished } from './details';
 import { appendEvent, deleteEvent, getPeriodEventId } from './events';
@@ -56,8 +56,7 @@ export function reopenPeriod(match, { nowMs }) {
   if (state !== 'paused') {
     return reopenedMatch;
   }
-  const hasRunOut = match.periodElapsedMs === getPeriodMs(match);
-  const periodElapsedMs = match.periodElapsedMs - (hasRunOut ? SECOND_MS : 0);
+  const periodElapsedMs = match.periodElapsedMs - (hasPeriodRunOut(match) ? SECOND_MS : 0);
   const pausedMatch = { ...reopenedMatch, periodElapsedMs, stoppedAtMs: nowMs };
   const eventId = getPeriodEventId('period_end', match.currentPeriod);
   return deleteEvent(clampCardStarts(pausedMatch, nowMs), { eventId });
