@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Text } from 'react-native-paper';
 
 import { RADII } from '../theme/metrics';
 import { Overlay } from './Overlay';
+import { PillButton } from './PillButton';
 
 /** A dialog's surface. Unlike Paper's Dialog, it stays above the keyboard. */
 export function DialogFrame({ onDismiss, children }) {
@@ -39,6 +41,11 @@ export function DialogBody({ title, titleAction, actions, children }) {
       <View style={styles.actions}>{actions}</View>
     </View>
   );
+}
+
+export function CancelButton({ label, onPress }) {
+  const { t } = useTranslation();
+  return <PillButton mode="text" label={label ?? t('common.cancel')} onPress={onPress} />;
 }
 
 /** A dialog that is open while it is mounted. */

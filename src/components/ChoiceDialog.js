@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { RADII, TOUCH_TARGET } from '../theme/metrics';
-import { AppDialog } from './AppDialog';
-import { PillButton } from './PillButton';
+import { AppDialog, CancelButton } from './AppDialog';
 import { SecondaryText } from './SecondaryText';
 
 function ChoiceRow({ option, isSelected, onPress }) {
@@ -36,13 +34,8 @@ function ChoiceRow({ option, isSelected, onPress }) {
 
 /** Picks one of `options`, each `{ value, label, description?, picture? }`, with a single tap. */
 export function ChoiceDialog({ title, options, selectedValue, onSelect, onClose }) {
-  const { t } = useTranslation();
   return (
-    <AppDialog
-      title={title}
-      onDismiss={onClose}
-      actions={<PillButton mode="text" label={t('common.cancel')} onPress={onClose} />}
-    >
+    <AppDialog title={title} onDismiss={onClose} actions={<CancelButton onPress={onClose} />}>
       <View role="radiogroup" style={styles.list}>
         {options.map((option) => (
           <ChoiceRow

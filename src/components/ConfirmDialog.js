@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { AppDialog } from './AppDialog';
+import { AppDialog, CancelButton } from './AppDialog';
 import { PillButton } from './PillButton';
 import { SecondaryText } from './SecondaryText';
 
@@ -14,8 +12,6 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }) {
-  const { t } = useTranslation();
-
   function handleConfirm() {
     onClose();
     onConfirm();
@@ -27,7 +23,7 @@ export function ConfirmDialog({
       onDismiss={onClose}
       actions={
         <>
-          <PillButton mode="text" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+          <CancelButton label={cancelLabel} onPress={onClose} />
           <PillButton
             mode={isDestructive ? 'danger' : 'filled'}
             label={confirmLabel}

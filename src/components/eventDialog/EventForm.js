@@ -9,7 +9,7 @@ import { getEntryTitle } from '../../i18n/eventText';
 import { getEditableMinuteRange } from '../../match/eventEditing';
 import { createEventFormSchema, toEventFields } from '../../match/eventForm';
 import { eventEdited } from '../../redux/matchCommands';
-import { DialogBody } from '../AppDialog';
+import { CancelButton, DialogBody } from '../AppDialog';
 import { FieldError } from '../FieldFrame';
 import { PillButton } from '../PillButton';
 import { RoundButton } from '../RoundButton';
@@ -59,7 +59,7 @@ export function EventForm({ match, entry, onDelete, onClose }) {
       }
       actions={
         <>
-          <PillButton mode="text" label={t('common.cancel')} onPress={onClose} />
+          <CancelButton onPress={onClose} />
           <PillButton label={t('common.save')} onPress={form.submitForm} />
         </>
       }

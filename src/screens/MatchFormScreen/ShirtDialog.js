@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
-import { AppDialog } from '../../components/AppDialog';
-import { PillButton } from '../../components/PillButton';
+import { AppDialog, CancelButton } from '../../components/AppDialog';
 import { ShirtIcon } from '../../components/ShirtIcon';
 import { SHIRT_COLOURS } from '../../match/constants';
 import { limitedTextScale, RADII } from '../../theme/metrics';
@@ -42,11 +41,7 @@ export function ShirtDialog({ title, selectedColour, onSelect, onClose }) {
   }
 
   return (
-    <AppDialog
-      title={title}
-      onDismiss={onClose}
-      actions={<PillButton mode="text" label={t('common.cancel')} onPress={onClose} />}
-    >
+    <AppDialog title={title} onDismiss={onClose} actions={<CancelButton onPress={onClose} />}>
       <View role="radiogroup" style={styles.grid}>
         {SHIRT_COLOURS.map(renderOption)}
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { AppDialog } from '../../../components/AppDialog';
+import { AppDialog, CancelButton } from '../../../components/AppDialog';
 import { Numerals } from '../../../components/Numerals';
 import { PillButton } from '../../../components/PillButton';
 import { SecondaryText } from '../../../components/SecondaryText';
@@ -91,7 +91,7 @@ export function AdjustClockDialog({ match, onClose }) {
       onDismiss={onClose}
       actions={
         <>
-          <PillButton mode="text" label={t('common.cancel')} onPress={onClose} />
+          <CancelButton onPress={onClose} />
           <PillButton
             label={t('adjust.apply')}
             disabled={adjustmentMs === 0}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppDialog } from '../../../components/AppDialog';
+import { AppDialog, CancelButton } from '../../../components/AppDialog';
 import { playGoalHaptic } from '../../../components/haptics';
 import { PillButton } from '../../../components/PillButton';
 import { ScoreStepper } from '../../../components/ScoreStepper';
@@ -27,7 +27,7 @@ function LateGoalDialog({ match, onClose }) {
     <AppDialog
       title={t('summary.goalAfterTime')}
       onDismiss={onClose}
-      actions={<PillButton mode="text" label={t('common.cancel')} onPress={onClose} />}
+      actions={<CancelButton onPress={onClose} />}
     >
       <SecondaryText variant="bodyLarge">{t('summary.goalAfterTimeBody')}</SecondaryText>
       <View style={styles.row}>
